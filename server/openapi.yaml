@@ -848,23 +848,59 @@ components:
         templates: { type: array, items: { $ref: '#/components/schemas/ScheduleTemplate' } }
     ScheduleTemplate:
       type: object
-      required: [id, make, model, aliases, yearFrom, yearTo, market, sourceTitle, jobs]
+      description: One manufacturer's maintenance chart. The years are null for an undated manual.
+      required:
+        [
+          id,
+          make,
+          model,
+          aliases,
+          isFamilyChart,
+          yearFrom,
+          yearTo,
+          market,
+          finalDrive,
+          engineType,
+          sourceTitle,
+          note,
+          jobs,
+        ]
       properties:
         id: { type: string, format: uuid }
         make: { type: string }
         model: { type: string }
-        aliases: { type: array, items: { type: string } }
+        aliases:
+          {
+            type: array,
+            items: { type: string },
+            description: 'Other spellings, and models on the same chart.',
+          }
+        isFamilyChart: { type: boolean, description: 'Offered for any model of the make.' }
         yearFrom: { type: integer, nullable: true }
         yearTo: { type: integer, nullable: true }
-        market: { type: string, nullable: true }
+        market: { type: string, nullable: true, description: 'A country code, EU or non-EU.' }
+        finalDrive: { $ref: '#/components/schemas/FinalDrive' }
+        coolingType: { $ref: '#/components/schemas/CoolingType' }
+        engineType: { $ref: '#/components/schemas/EngineType' }
         sourceTitle: { type: string }
+        note: { type: string, description: 'For the rider.' }
         jobs: { type: array, items: { $ref: '#/components/schemas/TemplateJob' } }
     TemplateJob:
       type: object
+      description: Holds only the figures that the manual states. A job without an interval occurs once, at its firstAt point, counted from new.
       required: [key, name]
       properties:
-        key: { type: string }
+        key: { type: string, description: 'The kind of job, unique within its template.' }
         name: { type: string }
+        intervalMiles: { type: integer }
+        intervalKilometers: { type: integer }
+        intervalMonths: { type: integer }
+        intervalHours: { type: number, format: double }
+        firstAtMiles: { type: integer }
+        firstAtKilometers: { type: integer }
+        firstAtMonths: { type: number, format: double }
+        firstAtHours: { type: number, format: double }
+        note: { type: string, description: 'For the rider.' }
     ShareLinkRequest:
       type: object
       required: [id, hideCosts]
