@@ -34,3 +34,10 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
 }
+
+export function findLatestDate(dates: readonly (CalendarDate | null)[]): CalendarDate | null {
+  return dates.reduce(
+    (latest, date) => (date !== null && (latest === null || date > latest) ? date : latest),
+    null,
+  );
+}
