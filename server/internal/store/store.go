@@ -1,0 +1,95 @@
+// Package store is the only writer of synced records. It gives every write the account's next
+// change number, and implements the push and pull of the sync protocol.
+package store
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tappet/server/internal/api"
+	"tappet/server/internal/model"
+)
+
+// NotificationChannel is the LISTEN/NOTIFY channel. Each payload is the id of a changed account.
+const NotificationChannel = "account_changed"
+
+// MaxRecordCount is the limit on an account's records, tombstones excluded.
+const MaxRecordCount = 50_000
+
+// Errors that callers map to responses.
+var (
+	ErrAccountDeleted     = errors.New("account does not exist")
+	ErrIDUnavailable      = errors.New("id belongs to a deleted record, another entity or another account")
+	ErrRecordLimitReached = errors.New("account has reached MaxRecordCount")
+)
+
+// UpdateAccount runs update in a transaction that holds the account's write lock, so no push
+// changes a record between the reads of update and its calls of Save. Keep update short.
+func UpdateAccount(ctx context.Context, db *gorm.DB, userID uuid.UUID, update func(tx *gorm.DB) error) error {
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := lockAccount(tx, userID); err != nil {
+			return err
+		}
+		return update(tx)
+	})
+}
+
+// Save creates or replaces record inside the transaction tx, and notifies the account's devices
+// at commit. It neither validates record nor sets UpdatedAt; see model.Record.MarkUpdated.
+func Save(tx *gorm.DB, record model.Synced) error {
+	common, target := record.GetRecord(), getEntityOf(record)
+	account, err := lockAccount(tx, common.UserID)
+	if err != nil {
+		return err
+	}
+	if err := account.loadChanges(nil, model.UUIDs{common.ID}); err != nil {
+		return err
+	}
+	stored, exists := account.latest[common.ID]
+	switch {
+	case exists && (stored.UserID != common.UserID || stored.Entity != target.name || stored.IsDeleted):
+		return ErrIDUnavailable
+	case !exists && account.recordCount >= MaxRecordCount:
+		return ErrRecordLimitReached
+	case !exists:
+		account.recordCount++
+	}
+	if err := account.saveRecords(target, record); err != nil {
+		return err
+	}
+	if err := account.writeChanges(); err != nil {
+		return err
+	}
+	return NotifyAccount(tx, common.UserID)
+}
+
+// NotifyAccount makes the account's live connections check their sessions and signal a change.
+// Call it after ending a session or deleting the account. In a transaction it acts at commit.
+func NotifyAccount(db *gorm.DB, userID uuid.UUID) error {
+	return db.Exec("SELECT pg_notify(?, ?)", NotificationChannel, userID.String()).Error
+}
+
+// CreateUser inserts user and its default preferences inside the transaction tx.
+func CreateUser(tx *gorm.DB, user *model.User, unit api.DistanceUnit, currency string) error {
+	if err := tx.Create(user).Error; err != nil {
+		return err
+	}
+	soonDistance := 500
+	if unit == api.DistanceUnitKm {
+		soonDistance = 800
+	}
+	return Save(tx, &model.ReminderPrefs{
+		Record:           model.NewRecord(user.ID, user.ID, user.CreatedAt),
+		Email:            true,
+		SoonDistance:     soonDistance,
+		SoonDistanceUnit: string(unit),
+		SoonDays:         30,
+		OdoCheckDays:     14,
+		BatteryCheckDays: 30,
+		UnitDefault:      string(unit),
+		CurrencyDefault:  currency,
+	})
+}
