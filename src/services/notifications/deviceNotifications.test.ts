@@ -1,0 +1,63 @@
+import {
+  getScheduledNotifications,
+  notificationCenter,
+  resetNotificationCenter,
+  tapNotification,
+} from '@test/mocks/expoNotifications';
+
+import { deviceNotifications } from './deviceNotifications';
+
+const CHANNEL_NAME = 'Reminders';
+
+function buildNotification(id: string) {
+  return { id, bikeId: 'bike', title: id, body: '', deliveryTime: new Date(2030, 0, 1, 8) };
+}
+
+beforeEach(resetNotificationCenter);
+
+test('permission is requestable before the first request', async () => {
+  expect(await deviceNotifications.getPermission()).toBe('requestable');
+});
+
+test.each(['granted', 'denied'])('a permission request reports the answer %s', async (answer) => {
+  notificationCenter.dialogAnswer = answer;
+
+  expect(await deviceNotifications.requestPermission(CHANNEL_NAME)).toBe(answer);
+});
+
+test('the later of two concurrent replacements wins', async () => {
+  await Promise.all([
+    deviceNotifications.replaceScheduled(['first', 'both'].map(buildNotification), CHANNEL_NAME),
+    deviceNotifications.replaceScheduled(['both', 'second'].map(buildNotification), CHANNEL_NAME),
+  ]);
+
+  expect(getScheduledNotifications().map(({ title }) => title)).toEqual(['both', 'second']);
+});
+
+test('clearAll also cancels a replacement in progress', async () => {
+  await Promise.all([
+    deviceNotifications.replaceScheduled([buildNotification('first')], CHANNEL_NAME),
+    deviceNotifications.clearAll(),
+  ]);
+
+  expect(getScheduledNotifications()).toEqual([]);
+});
+
+test('a tap reports its bike', () => {
+  const listener = jest.fn();
+  deviceNotifications.subscribeToTaps(listener);
+
+  tapNotification({ bikeId: 'bike' });
+
+  expect(listener.mock.calls).toEqual([['bike']]);
+});
+
+test('the tap that launched the app is reported to the first subscriber only', () => {
+  const listener = jest.fn();
+  tapNotification({ bikeId: 'bike' });
+
+  deviceNotifications.subscribeToTaps(listener)();
+  deviceNotifications.subscribeToTaps(listener)();
+
+  expect(listener.mock.calls).toEqual([['bike']]);
+});

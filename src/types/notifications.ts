@@ -1,0 +1,23 @@
+/** `requestable` means that the system will show its permission dialog. */
+export type NotificationPermission = 'granted' | 'requestable' | 'denied' | 'unsupported';
+
+export interface LocalNotification {
+  /** Scheduling an id again replaces the pending notification. */
+  id: string;
+  bikeId: string;
+  title: string;
+  body: string;
+  deliveryTime: Date;
+}
+
+export interface DeviceNotifications {
+  getPermission(): Promise<NotificationPermission>;
+  /** `channelName` labels the notifications in Android's settings. */
+  requestPermission(channelName: string): Promise<NotificationPermission>;
+  /** Makes `notifications` the only pending ones. */
+  replaceScheduled(notifications: readonly LocalNotification[], channelName: string): Promise<void>;
+  /** Cancels pending notifications and dismisses delivered ones. */
+  clearAll(): Promise<void>;
+  /** Reports each tap once, including the one that launched the app. Returns an unsubscriber. */
+  subscribeToTaps(listener: (bikeId: string) => void): () => void;
+}
