@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -32,7 +32,8 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
 
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  // Both dates parse as midnight UTC, so no daylight saving change falls between them.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function findLatestDate(dates: readonly (CalendarDate | null)[]): CalendarDate | null {

@@ -33,7 +33,7 @@ export type DueLimit = MeterLimit | TimeLimit;
 export const STATUS_RANKS: Record<DueStatus, number> = { overdue: 0, due_soon: 1, ok: 2 };
 
 /** Absorbs the rounding error of distances that were converted to the storage unit. */
-const CONVERSION_TOLERANCE = 0.005;
+export const CONVERSION_TOLERANCE = 0.005;
 
 /** The window is at most half the interval, so that a job is never due soon right after a log. */
 function getDueSoonWindow(interval: number, threshold: number): number {
