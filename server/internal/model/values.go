@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	timestampLayout = `"2006-01-02T15:04:05.000Z"`
+	timestampLayout = "2006-01-02T15:04:05.000Z"
 	minimumYear     = 1900
 	maximumYear     = 9999
 )
@@ -29,8 +29,10 @@ func NewTimestamp(instant time.Time) Timestamp {
 
 // MarshalJSON implements json.Marshaler.
 func (t Timestamp) MarshalJSON() ([]byte, error) {
-	return t.UTC().AppendFormat(nil, timestampLayout), nil
+	return []byte(`"` + t.String() + `"`), nil
 }
+
+func (t Timestamp) String() string { return t.UTC().Format(timestampLayout) }
 
 // UnmarshalJSON accepts RFC 3339 with any offset and precision.
 func (t *Timestamp) UnmarshalJSON(data []byte) error {

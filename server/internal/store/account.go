@@ -1,6 +1,7 @@
 package store
 
 import (
+	"bytes"
 	"database/sql"
 	"encoding/json"
 	"errors"
@@ -8,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tappet/server/internal/api"
 	"tappet/server/internal/model"
 )
 
@@ -77,6 +79,12 @@ func (a *lockedAccount) loadChanges(recordIDs, referencedIDs model.UUIDs) error 
 	return rows.Err()
 }
 
+// isIDTaken reports whether id belongs to another account, or to an entity other than name.
+func (a *lockedAccount) isIDTaken(id uuid.UUID, name api.EntityName) bool {
+	stored, exists := a.latest[id]
+	return exists && (stored.UserID != a.userID || stored.Entity != name)
+}
+
 // addChange schedules next for the next change number, and so for every device's next pull.
 func (a *lockedAccount) addChange(next change) {
 	next.UserID = a.userID
@@ -92,15 +100,11 @@ func (a *lockedAccount) upsertRows(target *entity, ids []uuid.UUID) error {
 	if len(ids) == 0 {
 		return nil
 	}
-	payloads := make([]json.RawMessage, len(ids))
+	payloads := make([][]byte, len(ids))
 	for index, id := range ids {
 		payloads[index] = a.latest[id].Payload
 	}
-	array, err := json.Marshal(payloads)
-	if err != nil {
-		return err
-	}
-	return a.tx.Exec(target.upsertSQL, a.userID, string(array)).Error
+	return a.tx.Exec(target.upsertSQL, a.userID, "["+string(bytes.Join(payloads, []byte(",")))+"]").Error
 }
 
 // saveRecords writes records of one entity without comparing them with the stored versions.

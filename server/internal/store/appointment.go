@@ -1,6 +1,9 @@
 package store
 
 import (
+	"cmp"
+
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"tappet/server/internal/api"
@@ -23,4 +26,23 @@ func setDeliveryStatus(request *model.AppointmentRequest, deliveryStatus string)
 	if request.ConfirmedAt != nil {
 		request.Status = string(api.AppointmentStatusConfirmed)
 	}
+}
+
+// keepDeliveryStatuses replaces the status of pushed appointment requests with the server's own.
+func (a *lockedAccount) keepDeliveryStatuses(items []*pushItem) error {
+	var stored []model.AppointmentRequest
+	err := a.tx.Select("id", "delivery_status").
+		Find(&stored, "user_id = ? AND id = ANY(?)", a.userID, getItemIDs(items)).Error
+	if err != nil {
+		return err
+	}
+	statusesByID := map[uuid.UUID]string{}
+	for _, request := range stored {
+		statusesByID[request.ID] = request.DeliveryStatus
+	}
+	for _, item := range items {
+		status := cmp.Or(statusesByID[item.id], string(api.AppointmentStatusDraft))
+		setDeliveryStatus(item.record.(*model.AppointmentRequest), status)
+	}
+	return nil
 }

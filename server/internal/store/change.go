@@ -24,3 +24,15 @@ func newChange(target *entity, record model.Synced) (change, error) {
 	payload, err := json.Marshal(record)
 	return change{ID: common.ID, Entity: target.name, UpdatedAt: common.UpdatedAt, Payload: payload}, err
 }
+
+// deletion is the wire format of a tombstone.
+type deletion struct {
+	Entity    api.EntityName  `json:"entity"`
+	ID        uuid.UUID       `json:"id"`
+	UpdatedAt model.Timestamp `json:"updatedAt"`
+}
+
+func newTombstone(deleted deletion) (change, error) {
+	payload, err := json.Marshal(deleted)
+	return change{ID: deleted.ID, Entity: deleted.Entity, UpdatedAt: deleted.UpdatedAt, IsDeleted: true, Payload: payload}, err
+}

@@ -15,14 +15,24 @@ import (
 
 // entity describes one kind of synced record.
 type entity struct {
-	name      api.EntityName
-	table     string
-	modelType reflect.Type
-	// wireType is the generated type, whose tags hold the validation rules of openapi.yaml.
-	wireType reflect.Type
-	// wireFields are the model's fields that appear in JSON.
-	wireFields []*schema.Field
+	name       api.EntityName
+	table      string
+	modelType  reflect.Type
+	fields     []wireField
+	references []reference
 	upsertSQL  string
+}
+
+// wireField is a model field that appears in JSON.
+type wireField struct {
+	name   string
+	column *schema.Field
+	// rules is the validator tag that openapi.yaml declares for the property.
+	rules string
+}
+
+func (f wireField) getValue(record model.Synced) reflect.Value {
+	return reflect.ValueOf(record).Elem().FieldByName(f.column.Name)
 }
 
 var (
@@ -45,15 +55,27 @@ var entities = []*entity{
 	appointmentRequests, storageSessions, batteryChecks, reminderPrefs, shareLinks,
 }
 
+// newEntity pairs a GORM model with the type that was generated from its schema.
 func newEntity[Model, Wire any](name api.EntityName) *entity {
 	parsed, err := schema.Parse(new(Model), &sync.Map{}, schema.NamingStrategy{})
 	if err != nil {
 		panic(err)
 	}
-	described := &entity{name: name, table: parsed.Table, modelType: parsed.ModelType, wireType: reflect.TypeFor[Wire]()}
-	for _, field := range parsed.Fields {
-		if getJSONName(field.StructField) != "-" {
-			described.wireFields = append(described.wireFields, field)
+	rulesByName := map[string]string{}
+	for generated := range reflect.TypeFor[Wire]().Fields() {
+		rulesByName[getJSONName(generated)] = generated.Tag.Get("validate")
+	}
+	described := &entity{name: name, table: parsed.Table, modelType: parsed.ModelType}
+	for _, column := range parsed.Fields {
+		fieldName := getJSONName(column.StructField)
+		rules, isOnWire := rulesByName[fieldName]
+		if !isOnWire {
+			continue
+		}
+		field := wireField{name: fieldName, column: column, rules: rules}
+		described.fields = append(described.fields, field)
+		if parent, isReference := parentsByFieldName[fieldName]; isReference {
+			described.references = append(described.references, reference{wireField: field, parent: parent})
 		}
 	}
 	described.upsertSQL = buildUpsertSQL(described)
@@ -64,12 +86,12 @@ func newEntity[Model, Wire any](name api.EntityName) *entity {
 // Its text does not depend on the record count, so PostgreSQL prepares it once per connection.
 func buildUpsertSQL(target *entity) string {
 	var columns, definitions, assignments []string
-	for _, field := range target.wireFields {
-		columnType := postgres.Dialector{}.DataTypeOf(field)
-		columns = append(columns, fmt.Sprintf("%q", field.DBName))
-		definitions = append(definitions, fmt.Sprintf("%q %s", getJSONName(field.StructField), columnType))
-		if !field.PrimaryKey {
-			assignments = append(assignments, fmt.Sprintf("%[1]q = excluded.%[1]q", field.DBName))
+	for _, field := range target.fields {
+		columnType := postgres.Dialector{}.DataTypeOf(field.column)
+		columns = append(columns, fmt.Sprintf("%q", field.column.DBName))
+		definitions = append(definitions, fmt.Sprintf("%q %s", field.name, columnType))
+		if !field.column.PrimaryKey {
+			assignments = append(assignments, fmt.Sprintf("%[1]q = excluded.%[1]q", field.column.DBName))
 		}
 	}
 	return fmt.Sprintf(`
@@ -91,4 +113,13 @@ func getEntityOf(record model.Synced) *entity {
 		}
 	}
 	panic(fmt.Sprintf("%T is not listed in entities", record))
+}
+
+func findEntity(name api.EntityName) (*entity, bool) {
+	for _, candidate := range entities {
+		if candidate.name == name {
+			return candidate, true
+		}
+	}
+	return nil, false
 }

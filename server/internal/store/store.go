@@ -50,7 +50,7 @@ func Save(tx *gorm.DB, record model.Synced) error {
 	}
 	stored, exists := account.latest[common.ID]
 	switch {
-	case exists && (stored.UserID != common.UserID || stored.Entity != target.name || stored.IsDeleted):
+	case account.isIDTaken(common.ID, target.name) || stored.IsDeleted:
 		return ErrIDUnavailable
 	case !exists && account.recordCount >= MaxRecordCount:
 		return ErrRecordLimitReached
