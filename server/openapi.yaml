@@ -314,25 +314,32 @@ components:
     DistanceUnit:
       type: string
       enum: [mi, km]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=mi km' }
     FinalDrive:
       type: string
       enum: [chain, belt, shaft, scooter]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=chain belt shaft scooter' }
     CoolingType:
       type: string
       enum: [liquid, air]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=liquid air' }
     EngineType:
       type: string
       enum: [four_stroke, two_stroke, electric]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=four_stroke two_stroke electric' }
     MeterType:
       type: string
       description: The meters that a bike tracks.
       enum: [distance, hours, both]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=distance hours both' }
     RepairKind:
       type: string
       enum: [repair, upgrade]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=repair upgrade' }
     RepairStatus:
       type: string
       enum: [planned, estimated, done, cancelled]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=planned estimated done cancelled' }
     AppointmentStatus:
       type: string
       description: Set by the server and ignored in a push. It is `confirmed` while confirmedAt is set.
@@ -442,10 +449,29 @@ components:
         id: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
-        make: { type: string, minLength: 1, maxLength: 200 }
-        model: { type: string, minLength: 1, maxLength: 200 }
-        year: { type: integer, minimum: 1900, description: 'At most next year.' }
-        nickname: { type: string, maxLength: 200 }
+        make:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 200,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=200' },
+          }
+        model:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 200,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=200' },
+          }
+        year:
+          {
+            type: integer,
+            minimum: 1900,
+            description: 'At most next year.',
+            x-oapi-codegen-extra-tags: { validate: 'min=1900' },
+          }
+        nickname:
+          { type: string, maxLength: 200, x-oapi-codegen-extra-tags: { validate: 'max=200' } }
         unit: { $ref: '#/components/schemas/DistanceUnit' }
         displayUnit: { $ref: '#/components/schemas/DistanceUnit' }
         meterType: { $ref: '#/components/schemas/MeterType' }
@@ -468,10 +494,23 @@ components:
         id: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
-        name: { type: string, minLength: 1, maxLength: 200 }
-        phone: { type: string, maxLength: 200 }
-        email: { type: string, maxLength: 254, description: 'Empty, or one address.' }
-        notes: { type: string, maxLength: 10000 }
+        name:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 200,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=200' },
+          }
+        phone: { type: string, maxLength: 200, x-oapi-codegen-extra-tags: { validate: 'max=200' } }
+        email:
+          {
+            type: string,
+            maxLength: 254,
+            description: 'Empty, or one address.',
+            x-oapi-codegen-extra-tags: { validate: 'omitempty,max=254,email' },
+          }
+        notes:
+          { type: string, maxLength: 10000, x-oapi-codegen-extra-tags: { validate: 'max=10000' } }
     OdometerReading:
       type: object
       description: What the dash showed. At least one of odometer and engineHours is set.
@@ -493,7 +532,15 @@ components:
         updatedAt: { type: string, format: date-time }
         bikeId: { type: string, format: uuid }
         date: { type: string, format: date }
-        odometer: { type: number, format: double, minimum: 0, maximum: 2000000, nullable: true }
+        odometer:
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 2000000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=2000000' },
+          }
         odometerOffset:
           {
             type: number,
@@ -501,8 +548,17 @@ components:
             minimum: -2000000,
             maximum: 2000000,
             description: 'The final value of a replaced odometer minus this reading, otherwise 0.',
+            x-oapi-codegen-extra-tags: { validate: 'min=-2000000,max=2000000' },
           }
-        engineHours: { type: number, format: double, minimum: 0, maximum: 100000, nullable: true }
+        engineHours:
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 100000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=100000' },
+          }
         engineHoursOffset:
           {
             type: number,
@@ -510,6 +566,7 @@ components:
             minimum: -100000,
             maximum: 100000,
             description: 'As odometerOffset, for a replaced hour meter.',
+            x-oapi-codegen-extra-tags: { validate: 'min=-100000,max=100000' },
           }
     MaintenanceJob:
       type: object
@@ -543,13 +600,20 @@ components:
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
         bikeId: { type: string, format: uuid }
-        name: { type: string, minLength: 1, maxLength: 200 }
+        name:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 200,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=200' },
+          }
         key:
           {
             type: string,
             maxLength: 200,
             nullable: true,
             description: 'The kind of job, such as engine_oil. Null for a custom job.',
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' },
           }
         distanceInterval:
           {
@@ -559,25 +623,76 @@ components:
             maximum: 321868.8,
             nullable: true,
             description: '1 to 200,000 in either unit.',
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0.621,max=321868.8' },
           }
-        monthInterval: { type: integer, minimum: 1, maximum: 120, nullable: true }
-        hourInterval: { type: number, format: double, minimum: 0.1, maximum: 10000, nullable: true }
-        groupTag: { type: string, maxLength: 200, nullable: true }
-        note: { type: string, maxLength: 10000 }
+        monthInterval:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 120,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=120' },
+          }
+        hourInterval:
+          {
+            type: number,
+            format: double,
+            minimum: 0.1,
+            maximum: 10000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0.1,max=10000' },
+          }
+        groupTag:
+          {
+            type: string,
+            maxLength: 200,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' },
+          }
+        note:
+          { type: string, maxLength: 10000, x-oapi-codegen-extra-tags: { validate: 'max=10000' } }
         active: { type: boolean }
         custom: { type: boolean }
         isRecurring: { type: boolean }
         isLastDoneUnknown: { type: boolean }
         lastDoneDate: { type: string, format: date, nullable: true }
         lastDoneOdometer:
-          { type: number, format: double, minimum: 0, maximum: 2000000, nullable: true }
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 2000000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=2000000' },
+          }
         lastDoneEngineHours:
-          { type: number, format: double, minimum: 0, maximum: 100000, nullable: true }
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 100000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=100000' },
+          }
         baselineDate: { type: string, format: date }
         baselineOdometer:
-          { type: number, format: double, minimum: 0, maximum: 2000000, nullable: true }
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 2000000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=2000000' },
+          }
         baselineEngineHours:
-          { type: number, format: double, minimum: 0, maximum: 100000, nullable: true }
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 100000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=100000' },
+          }
     ServiceLog:
       type: object
       required:
@@ -607,21 +722,68 @@ components:
         updatedAt: { type: string, format: date-time }
         bikeId: { type: string, format: uuid }
         date: { type: string, format: date }
-        odometer: { type: number, format: double, minimum: 0, maximum: 2000000, nullable: true }
-        engineHours: { type: number, format: double, minimum: 0, maximum: 100000, nullable: true }
-        jobIds: { type: array, maxItems: 500, items: { type: string, format: uuid } }
-        title: { type: string, maxLength: 200, description: 'Work that is not a job.' }
-        cost: { type: string, pattern: '^\d{1,12}(\.\d{1,3})?$', nullable: true }
-        currency: { type: string, pattern: '^[A-Z]{3}$' }
+        odometer:
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 2000000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=2000000' },
+          }
+        engineHours:
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 100000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=100000' },
+          }
+        jobIds:
+          {
+            type: array,
+            maxItems: 500,
+            items: { type: string, format: uuid },
+            x-oapi-codegen-extra-tags: { validate: 'max=500,dive,required' },
+          }
+        title:
+          {
+            type: string,
+            maxLength: 200,
+            description: 'Work that is not a job.',
+            x-oapi-codegen-extra-tags: { validate: 'max=200' },
+          }
+        cost:
+          {
+            type: string,
+            pattern: '^\d{1,12}(\.\d{1,3})?$',
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,money' },
+          }
+        currency:
+          {
+            type: string,
+            pattern: '^[A-Z]{3}$',
+            x-oapi-codegen-extra-tags: { validate: 'currency' },
+          }
         shopId: { type: string, format: uuid, nullable: true }
-        shopName: { type: string, maxLength: 200, description: 'A copy that outlives the shop.' }
+        shopName:
+          {
+            type: string,
+            maxLength: 200,
+            description: 'A copy that outlives the shop.',
+            x-oapi-codegen-extra-tags: { validate: 'max=200' },
+          }
         placeText:
           {
             type: string,
             maxLength: 200,
             description: 'Never shared, because it may be a home address.',
+            x-oapi-codegen-extra-tags: { validate: 'max=200' },
           }
-        notes: { type: string, maxLength: 10000 }
+        notes:
+          { type: string, maxLength: 10000, x-oapi-codegen-extra-tags: { validate: 'max=10000' } }
         privateNotes: { type: boolean }
         importId:
           {
@@ -636,6 +798,7 @@ components:
             maxLength: 200,
             nullable: true,
             description: 'Identifies the source row, so that a second import skips it.',
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' },
           }
     RepairItem:
       type: object
@@ -662,18 +825,43 @@ components:
         updatedAt: { type: string, format: date-time }
         bikeId: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/RepairKind' }
-        title: { type: string, minLength: 1, maxLength: 200 }
+        title:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 200,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=200' },
+          }
         status: { $ref: '#/components/schemas/RepairStatus' }
-        estimate: { type: string, pattern: '^\d{1,12}(\.\d{1,3})?$', nullable: true }
-        actualCost: { type: string, pattern: '^\d{1,12}(\.\d{1,3})?$', nullable: true }
-        currency: { type: string, pattern: '^[A-Z]{3}$' }
+        estimate:
+          {
+            type: string,
+            pattern: '^\d{1,12}(\.\d{1,3})?$',
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,money' },
+          }
+        actualCost:
+          {
+            type: string,
+            pattern: '^\d{1,12}(\.\d{1,3})?$',
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,money' },
+          }
+        currency:
+          {
+            type: string,
+            pattern: '^[A-Z]{3}$',
+            x-oapi-codegen-extra-tags: { validate: 'currency' },
+          }
         links:
           {
             type: array,
             maxItems: 20,
             items: { type: string, maxLength: 2000, description: 'An http or https URL.' },
+            x-oapi-codegen-extra-tags: { validate: 'max=20,dive,max=2000,http_url' },
           }
-        notes: { type: string, maxLength: 10000 }
+        notes:
+          { type: string, maxLength: 10000, x-oapi-codegen-extra-tags: { validate: 'max=10000' } }
         logId:
           {
             type: string,
@@ -706,14 +894,39 @@ components:
         updatedAt: { type: string, format: date-time }
         bikeId: { type: string, format: uuid }
         shopId: { type: string, format: uuid, nullable: true }
-        shopName: { type: string, maxLength: 200, description: 'A copy that outlives the shop.' }
-        preferredDates: { type: array, maxItems: 10, items: { type: string, format: date } }
-        jobIds: { type: array, maxItems: 500, items: { type: string, format: uuid } }
-        message: { type: string, maxLength: 10000 }
+        shopName:
+          {
+            type: string,
+            maxLength: 200,
+            description: 'A copy that outlives the shop.',
+            x-oapi-codegen-extra-tags: { validate: 'max=200' },
+          }
+        preferredDates:
+          {
+            type: array,
+            maxItems: 10,
+            items: { type: string, format: date },
+            x-oapi-codegen-extra-tags: { validate: 'max=10,dive,required' },
+          }
+        jobIds:
+          {
+            type: array,
+            maxItems: 500,
+            items: { type: string, format: uuid },
+            x-oapi-codegen-extra-tags: { validate: 'max=500,dive,required' },
+          }
+        message:
+          { type: string, maxLength: 10000, x-oapi-codegen-extra-tags: { validate: 'max=10000' } }
         status: { $ref: '#/components/schemas/AppointmentStatus' }
         scheduledAt: { type: string, format: date-time, nullable: true }
         confirmedAt: { type: string, format: date-time, nullable: true }
-        calendarEventId: { type: string, maxLength: 200, nullable: true }
+        calendarEventId:
+          {
+            type: string,
+            maxLength: 200,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' },
+          }
     StorageSession:
       type: object
       required: [id, createdAt, updatedAt, bikeId, startedAt, endedAt, checklistState]
@@ -725,7 +938,12 @@ components:
         startedAt: { type: string, format: date-time }
         endedAt: { type: string, format: date-time, nullable: true }
         checklistState:
-          { type: object, maxProperties: 100, additionalProperties: { type: boolean } }
+          {
+            type: object,
+            maxProperties: 100,
+            additionalProperties: { type: boolean },
+            x-oapi-codegen-extra-tags: { validate: 'max=100,dive,keys,max=200,endkeys' },
+          }
     BatteryCheck:
       type: object
       required: [id, createdAt, updatedAt, bikeId, sessionId, date, voltage, note]
@@ -736,8 +954,17 @@ components:
         bikeId: { type: string, format: uuid }
         sessionId: { type: string, format: uuid }
         date: { type: string, format: date }
-        voltage: { type: number, format: double, minimum: 0, maximum: 1000, nullable: true }
-        note: { type: string, maxLength: 10000 }
+        voltage:
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 1000,
+            nullable: true,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=1000' },
+          }
+        note:
+          { type: string, maxLength: 10000, x-oapi-codegen-extra-tags: { validate: 'max=10000' } }
     ReminderPrefs:
       type: object
       description: The account's one preferences record. Its id is the user's id, and it cannot be deleted.
@@ -762,13 +989,42 @@ components:
         updatedAt: { type: string, format: date-time }
         push: { type: boolean }
         email: { type: boolean }
-        soonDistance: { type: integer, minimum: 1, maximum: 200000 }
+        soonDistance:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 200000,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=200000' },
+          }
         soonDistanceUnit: { $ref: '#/components/schemas/DistanceUnit' }
-        soonDays: { type: integer, minimum: 1, maximum: 365 }
-        odoCheckDays: { type: integer, minimum: 1, maximum: 365 }
-        batteryCheckDays: { type: integer, minimum: 1, maximum: 365 }
+        soonDays:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 365,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=365' },
+          }
+        odoCheckDays:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 365,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=365' },
+          }
+        batteryCheckDays:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 365,
+            x-oapi-codegen-extra-tags: { validate: 'min=1,max=365' },
+          }
         unitDefault: { $ref: '#/components/schemas/DistanceUnit' }
-        currencyDefault: { type: string, pattern: '^[A-Z]{3}$' }
+        currencyDefault:
+          {
+            type: string,
+            pattern: '^[A-Z]{3}$',
+            x-oapi-codegen-extra-tags: { validate: 'currency' },
+          }
     ShareLink:
       type: object
       description: Changed only through its own endpoints. A push of one is rejected.
