@@ -10,6 +10,7 @@ jest.mock(
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-secure-store', () => require('./mocks/expoSecureStore').expoSecureStoreMock);
 jest.mock('expo-notifications', () => require('./mocks/expoNotifications').expoNotificationsMock);
 
 // The presets replace the network with mocks. These tests talk to a real server.

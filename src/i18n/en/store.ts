@@ -1,0 +1,3 @@
+export const store = {
+  saveFailed: 'Couldn’t save. Free up some space on this device and try again.',
+};

@@ -1,0 +1,20 @@
+import * as SecureStore from 'expo-secure-store';
+
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export function readSecret(key: string): Promise<string | null> {
+  return SecureStore.getItemAsync(key, OPTIONS);
+}
+
+export function writeSecret(key: string, value: string): Promise<void> {
+  return SecureStore.setItemAsync(key, value, OPTIONS);
+}
+
+export function deleteSecret(key: string): Promise<void> {
+  return SecureStore.deleteItemAsync(key, OPTIONS);
+}
+
+/** Reports changes made by other browser tabs, of which a phone has none. */
+export function subscribeToSecret(_key: string, _listener: () => void): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,98 @@
+import { getUpdatedAt, type EditContext } from './editUpdates';
+import { getVersion, hasDeletedParent, type Entry } from './entries';
+import { mergePreferences } from './preferences';
+import { isPlaceholderPreferences } from './queue';
+import { getLatestEntry, type Snapshot, type Update } from './snapshot';
+import { listUnreadableSegments } from './table';
+
+export interface Page {
+  /** The cursor that the page was requested with. */
+  since: string | null;
+  entries: readonly Entry[];
+  cursor: string;
+  hasMore: boolean;
+  serverTime: string;
+}
+
+interface PageContext extends EditContext {
+  acknowledgedVersions: ReadonlySet<string>;
+  /** The device's time when the page arrived. */
+  receivedAt: Date;
+}
+
+/** Whether the cache already has `entry` or a later edit, as after another tab's pull. */
+function isCoveredBy(entry: Entry, cachedEntry: Entry | undefined): boolean {
+  if (entry.isDeleted || !cachedEntry) return false;
+  return cachedEntry.record.updatedAt >= entry.record.updatedAt;
+}
+
+/** Caches a pulled page, moves the cursor, and drops the queue entries that the cache now covers. */
+export function createPageUpdate(snapshot: Snapshot, page: Page, context: PageContext): Update {
+  const cache = new Map<string, Entry | null>(page.entries.map((item) => [item.record.id, item]));
+  const getCachedEntry = (id: string): Entry | undefined =>
+    cache.get(id) ?? snapshot.cache.entries.get(id);
+  const isDeleted = (id: string): boolean => getCachedEntry(id)?.isDeleted === true;
+
+  if (page.entries.some((entry) => entry.isDeleted)) {
+    for (const [id, { record }] of snapshot.cache.entries) {
+      if (!cache.has(id) && hasDeletedParent(record, isDeleted)) cache.set(id, null);
+    }
+  }
+
+  const queue = new Map<string, Entry | null>();
+  for (const [id, entry] of snapshot.queue.entries) {
+    const cachedEntry = getCachedEntry(id);
+    if (isDeleted(id) || hasDeletedParent(entry.record, isDeleted)) {
+      queue.set(id, null);
+    } else if (isPlaceholderPreferences(entry)) {
+      if (cachedEntry?.entity !== 'reminderPrefs' || cachedEntry.isDeleted) continue;
+      const record = mergePreferences(cachedEntry.record, entry.record, context.defaultPreferences);
+      const updatedAt = getUpdatedAt(Date.parse(page.serverTime), cachedEntry);
+      queue.set(id, { entity: 'reminderPrefs', record: { ...record, updatedAt } });
+    } else if (context.acknowledgedVersions.has(getVersion(entry))) {
+      if (cache.has(id) || isCoveredBy(entry, cachedEntry)) queue.set(id, null);
+    }
+  }
+
+  // A corrupt cache restarts the pull only now, since the old cursor detects a restored backup.
+  const discardedSegments = listUnreadableSegments(snapshot.cache);
+  const shouldRestart = discardedSegments.length > 0;
+  const isComplete = !page.hasMore && !shouldRestart;
+  return {
+    cache: { entries: cache, discardedSegments },
+    queue: { entries: queue },
+    metadata: {
+      cursor: shouldRestart ? null : page.cursor,
+      clockOffsetMs: Date.parse(page.serverTime) - context.receivedAt.getTime(),
+      ...(isComplete && { lastSyncedAt: context.receivedAt.toISOString() }),
+    },
+  };
+}
+
+/** Everything that a server may have lost, each with its original `updatedAt`. */
+export function listRestorableEntries(snapshot: Snapshot): Entry[] {
+  const ids = new Set([...snapshot.cache.entries.keys(), ...snapshot.queue.entries.keys()]);
+  return [...ids]
+    .flatMap((id) => getLatestEntry(snapshot, id) ?? [])
+    .filter((entry) => entry.entity !== 'shareLinks' || (!entry.isDeleted && !entry.record.active));
+}
+
+/** Moves the cache to the queue and restarts the pull, after the server was restored. */
+export function createRequeueUpdate(snapshot: Snapshot): Update {
+  const queue = new Map(listRestorableEntries(snapshot).map((entry) => [entry.record.id, entry]));
+  for (const [id, cachedEntry] of snapshot.cache.entries) {
+    // A queued edit that has already lost to the cached version must not replace it.
+    const queuedEntry = queue.get(id);
+    if (queuedEntry && !queuedEntry.isDeleted) {
+      if (cachedEntry.record.updatedAt > queuedEntry.record.updatedAt) queue.set(id, cachedEntry);
+    }
+  }
+  return {
+    queue: { entries: queue },
+    cache: {
+      entries: new Map([...snapshot.cache.entries.keys()].map((id) => [id, null])),
+      discardedSegments: listUnreadableSegments(snapshot.cache),
+    },
+    metadata: { cursor: null },
+  };
+}
