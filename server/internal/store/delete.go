@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 
 	"tappet/server/internal/api"
-	"tappet/server/internal/apperror"
 	"tappet/server/internal/model"
 )
 
@@ -32,7 +31,7 @@ func (a *lockedAccount) applyDeletions(target *entity, items []*pushItem, now mo
 		case item.result.Status == api.PushResultStatusSuperseded:
 			// deactivateLoggedJobs has handled it.
 		case a.isIDTaken(item.id, target.name):
-			item.reject(apperror.NewNotFound("record"))
+			item.reject(ErrIDUnavailable)
 		default:
 			if err := a.addTombstone(target, item.id, item.updatedAt); err != nil {
 				return err

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"cmp"
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -88,7 +87,7 @@ func (a *lockedAccount) applyUpserts(target *entity, items []*pushItem, now mode
 		stored, exists := a.latest[item.id]
 		switch {
 		case a.isIDTaken(item.id, target.name) || (target == reminderPrefs && item.id != a.userID):
-			item.reject(apperror.NewNotFound("record"))
+			item.reject(ErrIDUnavailable)
 		case exists && (stored.IsDeleted || stored.UpdatedAt.After(item.updatedAt.Time)):
 			a.supersede(item)
 		case a.isOrphan(item):
@@ -126,8 +125,7 @@ func (a *lockedAccount) applyUpsert(item *pushItem) error {
 		a.supersede(item)
 		return nil
 	case !exists && a.recordCount >= MaxRecordCount:
-		item.reject(apperror.NewLimitExceeded(api.ErrorCodeRecordLimitReached, MaxRecordCount,
-			fmt.Sprintf("an account holds at most %d records", MaxRecordCount)))
+		item.reject(ErrRecordLimitReached)
 		return nil
 	case !exists:
 		a.recordCount++

@@ -4,12 +4,13 @@ package store
 
 import (
 	"context"
-	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"tappet/server/internal/api"
+	"tappet/server/internal/apperror"
 	"tappet/server/internal/model"
 )
 
@@ -19,11 +20,13 @@ const NotificationChannel = "account_changed"
 // MaxRecordCount is the limit on an account's records, tombstones excluded.
 const MaxRecordCount = 50_000
 
-// Errors that callers map to responses.
+// Errors that a client may see.
 var (
-	ErrAccountDeleted     = errors.New("account does not exist")
-	ErrIDUnavailable      = errors.New("id belongs to a deleted record, another entity or another account")
-	ErrRecordLimitReached = errors.New("account has reached MaxRecordCount")
+	ErrAccountDeleted = apperror.New(api.ErrorCodeAccountDeleted, "the account does not exist")
+	// ErrIDUnavailable means that an id belongs to another account, another entity or a tombstone.
+	ErrIDUnavailable      = apperror.NewNotFound("record")
+	ErrRecordLimitReached = apperror.NewLimitExceeded(api.ErrorCodeRecordLimitReached, MaxRecordCount,
+		fmt.Sprintf("an account holds at most %d records", MaxRecordCount))
 )
 
 // UpdateAccount runs update in a transaction that holds the account's write lock, so no push
@@ -69,7 +72,12 @@ func Save(tx *gorm.DB, record model.Synced) error {
 // NotifyAccount makes the account's live connections check their sessions and signal a change.
 // Call it after ending a session or deleting the account. In a transaction it acts at commit.
 func NotifyAccount(db *gorm.DB, userID uuid.UUID) error {
-	return db.Exec("SELECT pg_notify(?, ?)", NotificationChannel, userID.String()).Error
+	return NotifyAccounts(db, model.UUIDs{userID})
+}
+
+// NotifyAccounts is NotifyAccount for many accounts in one statement.
+func NotifyAccounts(db *gorm.DB, userIDs model.UUIDs) error {
+	return db.Exec("SELECT pg_notify(?, id::text) FROM unnest(?::uuid[]) AS id", NotificationChannel, userIDs).Error
 }
 
 // CreateUser inserts user and its default preferences inside the transaction tx.

@@ -1,0 +1,94 @@
+// Package live tells an account's connected devices, on every server instance, that they have
+// changes to pull. A signal carries no data, so a lost one delays a change and never loses it.
+package live
+
+import (
+	"context"
+	"log/slog"
+	"sync"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// subscription holds at most one signal, so a burst of changes causes one pull.
+type subscription chan struct{}
+
+func (s subscription) signal() {
+	select {
+	case s <- struct{}{}:
+	default:
+	}
+}
+
+// Hub connects WebSockets to PostgreSQL's LISTEN and NOTIFY.
+type Hub struct {
+	db      *gorm.DB
+	logger  *slog.Logger
+	cancel  context.CancelFunc
+	closed  <-chan struct{}
+	workers sync.WaitGroup
+
+	mutex          sync.Mutex
+	subscriptions  map[uuid.UUID]map[subscription]bool
+	unpublishedIDs map[uuid.UUID]bool
+	hasUnpublished subscription
+}
+
+// StartHub returns a running Hub. It holds one connection of db's pool until Close.
+func StartHub(db *gorm.DB, logger *slog.Logger) *Hub {
+	ctx, cancel := context.WithCancel(context.Background())
+	hub := &Hub{
+		db: db, logger: logger, cancel: cancel, closed: ctx.Done(),
+		subscriptions:  map[uuid.UUID]map[subscription]bool{},
+		unpublishedIDs: map[uuid.UUID]bool{},
+		hasUnpublished: make(subscription, 1),
+	}
+	hub.workers.Go(func() { hub.runListener(ctx) })
+	hub.workers.Go(func() { hub.runPublisher(ctx) })
+	return hub
+}
+
+// Close stops the Hub and makes its WebSockets close.
+func (h *Hub) Close() {
+	h.cancel()
+	h.workers.Wait()
+}
+
+func (h *Hub) subscribe(userID uuid.UUID) subscription {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	if h.subscriptions[userID] == nil {
+		h.subscriptions[userID] = map[subscription]bool{}
+	}
+	created := make(subscription, 1)
+	h.subscriptions[userID][created] = true
+	return created
+}
+
+func (h *Hub) unsubscribe(userID uuid.UUID, ended subscription) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	delete(h.subscriptions[userID], ended)
+	if len(h.subscriptions[userID]) == 0 {
+		delete(h.subscriptions, userID)
+	}
+}
+
+func (h *Hub) signalAccount(userID uuid.UUID) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	for subscriber := range h.subscriptions[userID] {
+		subscriber.signal()
+	}
+}
+
+func (h *Hub) signalAllAccounts() {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	for _, subscribers := range h.subscriptions {
+		for subscriber := range subscribers {
+			subscriber.signal()
+		}
+	}
+}
