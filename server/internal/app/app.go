@@ -1,0 +1,79 @@
+// Package app wires the server's services together. Entry points pass in what differs between them.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+	"os"
+	"time"
+
+	"gorm.io/gorm"
+
+	"tappet/server/internal/auth"
+	"tappet/server/internal/config"
+	"tappet/server/internal/httpapi"
+	"tappet/server/internal/mail"
+	"tappet/server/internal/ratelimit"
+	"tappet/server/internal/webapp"
+)
+
+// PushSender delivers a push notification to the device that token names.
+type PushSender interface {
+	Send(ctx context.Context, token, title, body string) error
+}
+
+// Dependencies holds everything outside the process that the server uses.
+type Dependencies struct {
+	DB             *gorm.DB
+	Logger         *slog.Logger
+	MailSender     mail.Sender
+	GoogleVerifier auth.GoogleVerifier
+	// PushSender is nil when no push is delivered.
+	PushSender     PushSender
+	GetCurrentTime func() time.Time
+	// IsAllowedOrigin enables CORS when it is not nil.
+	IsAllowedOrigin func(origin string) bool
+}
+
+// App is one server instance.
+type App struct {
+	// API holds the services behind the HTTP operations.
+	API *httpapi.Server
+
+	handler http.Handler
+	logger  *slog.Logger
+}
+
+// New builds the services. Serve and RunScheduledJobs start them.
+func New(ctx context.Context, settings config.Config, dependencies Dependencies) (*App, error) {
+	db, getCurrentTime := dependencies.DB, dependencies.GetCurrentTime
+	secret := []byte(settings.JWTSecret)
+	limiter := ratelimit.New(db, secret, getCurrentTime)
+
+	server := &httpapi.Server{
+		Logger:                dependencies.Logger,
+		DB:                    db,
+		GetCurrentTime:        getCurrentTime,
+		PublicURL:             settings.PublicURL,
+		IsPushDeliveryEnabled: dependencies.PushSender != nil,
+		WebApp:                webapp.New(os.DirFS(settings.WebDirectory), settings.PublicURL),
+	}
+	server.Auth = auth.NewService(auth.Options{
+		DB:             db,
+		Secret:         secret,
+		Limiter:        limiter,
+		MailSender:     dependencies.MailSender,
+		GoogleVerifier: dependencies.GoogleVerifier,
+		GetCurrentTime: getCurrentTime,
+	})
+
+	handler, err := httpapi.NewRouter(server, httpapi.RouterOptions{
+		TrustedProxies:  settings.TrustedProxies,
+		IsAllowedOrigin: dependencies.IsAllowedOrigin,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &App{API: server, handler: handler, logger: dependencies.Logger}, nil
+}

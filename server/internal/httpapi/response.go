@@ -1,0 +1,50 @@
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+	"runtime/debug"
+
+	"github.com/gin-gonic/gin"
+
+	"tappet/server/internal/api"
+	"tappet/server/internal/apperror"
+)
+
+// respond writes body as a 200 JSON response, unless err is set.
+func respond(c *gin.Context, body any, err error) {
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.JSON(http.StatusOK, body)
+}
+
+// respondNoContent writes a 204 response, unless err is set.
+func respondNoContent(c *gin.Context, err error) {
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.Status(http.StatusNoContent)
+}
+
+// abortWithError ends the request and leaves its response to writeErrors.
+func abortWithError(c *gin.Context, err error) {
+	_ = c.Error(err)
+	c.Abort()
+}
+
+// writeErrors is the only place that turns an error into a response.
+func writeErrors(c *gin.Context) {
+	c.Next()
+	if lastError := c.Errors.Last(); lastError != nil && !c.Writer.Written() {
+		appError := apperror.From(lastError.Err)
+		c.JSON(appError.HTTPStatus(), api.ErrorResponse{Error: appError.ToAPI()})
+	}
+}
+
+// recoverPanic has no writer, because Gin's own report would print the URL.
+var recoverPanic = gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
+	abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+})

@@ -1,0 +1,76 @@
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/gin-contrib/cors"
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"tappet/server/internal/api"
+	"tappet/server/internal/apperror"
+)
+
+// A smaller response fits in one packet, so compressing it would save no time.
+const minCompressedBodySize = 1400
+
+// RouterOptions holds the settings that depend on the network around the server.
+type RouterOptions struct {
+	// TrustedProxies lists the addresses whose X-Forwarded-For header is believed.
+	TrustedProxies []string
+	// IsAllowedOrigin enables CORS for the origins that it accepts. It is nil in production,
+	// where the web app has the same origin as the API.
+	IsAllowedOrigin func(origin string) bool
+}
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewRouter returns the handler for the API and the web app.
+func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
+	router := gin.New()
+	router.ContextWithFallback = true
+	router.RedirectTrailingSlash = false
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("set trusted proxies: %w", err)
+	}
+
+	router.Use(logRequest(server.Logger), setSecurityHeaders(strings.HasPrefix(server.PublicURL, "https:")))
+	if options.IsAllowedOrigin != nil {
+		router.Use(cors.New(cors.Config{
+			AllowOriginFunc: options.IsAllowedOrigin,
+			AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+			AllowHeaders:    []string{"Authorization", "Content-Type", "If-None-Match"},
+			ExposeHeaders:   []string{"ETag"},
+			MaxAge:          time.Hour,
+		}))
+	}
+	router.NoRoute(writeErrors, server.serveWebApp)
+
+	operations := router.Group("",
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBodySize)),
+		writeErrors,
+		recoverPanic,
+		forbidCaching,
+		server.authenticate,
+		limitBody,
+	)
+	api.RegisterHandlersWithOptions(operations, server, api.GinServerOptions{ErrorHandler: abortWithParameterError})
+	return router, nil
+}
+
+func (s *Server) serveWebApp(c *gin.Context) {
+	if !s.WebApp.Serve(c.Writer, c.Request) {
+		abortWithError(c, apperror.NewNotFound("route"))
+	}
+}
+
+// abortWithParameterError drops the binding error, whose text quotes the parameter's value.
+func abortWithParameterError(c *gin.Context, _ error, _ int) {
+	abortWithError(c, apperror.New(api.ErrorCodeInvalidRequest, "a path, query or header parameter is malformed"))
+}

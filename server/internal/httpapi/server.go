@@ -1,0 +1,41 @@
+// Package httpapi binds the operations of openapi.yaml to the server's services.
+package httpapi
+
+import (
+	"errors"
+	"log/slog"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"tappet/server/internal/api"
+	"tappet/server/internal/apperror"
+	"tappet/server/internal/auth"
+	"tappet/server/internal/webapp"
+)
+
+// Server implements api.ServerInterface. Its handlers are grouped by area, one file each.
+type Server struct {
+	// ServerInterface is nil. It supplies the operations that have no handler yet.
+	api.ServerInterface
+
+	Logger         *slog.Logger
+	DB             *gorm.DB
+	GetCurrentTime func() time.Time
+	// PublicURL is the origin of the web app.
+	PublicURL             string
+	IsPushDeliveryEnabled bool
+
+	Auth   *auth.Service
+	WebApp *webapp.App
+}
+
+// GetHealth checks that the database answers.
+func (s *Server) GetHealth(c *gin.Context) {
+	err := s.DB.WithContext(c.Request.Context()).Exec("SELECT 1").Error
+	if err != nil {
+		err = errors.Join(apperror.New(api.ErrorCodeServiceUnavailable, "the database does not answer"), err)
+	}
+	respondNoContent(c, err)
+}
