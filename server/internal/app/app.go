@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"tappet/server/internal/auth"
+	"tappet/server/internal/catalog"
 	"tappet/server/internal/config"
 	"tappet/server/internal/httpapi"
 	"tappet/server/internal/mail"
@@ -50,6 +51,10 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	db, getCurrentTime := dependencies.DB, dependencies.GetCurrentTime
 	secret := []byte(settings.JWTSecret)
 	limiter := ratelimit.New(db, secret, getCurrentTime)
+	scheduleCatalog, err := catalog.Load(ctx, db)
+	if err != nil {
+		return nil, err
+	}
 
 	server := &httpapi.Server{
 		Logger:                dependencies.Logger,
@@ -57,6 +62,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		GetCurrentTime:        getCurrentTime,
 		PublicURL:             settings.PublicURL,
 		IsPushDeliveryEnabled: dependencies.PushSender != nil,
+		Catalog:               scheduleCatalog,
 		WebApp:                webapp.New(os.DirFS(settings.WebDirectory), settings.PublicURL),
 	}
 	server.Auth = auth.NewService(auth.Options{

@@ -12,6 +12,7 @@ import (
 	"tappet/server/internal/api"
 	"tappet/server/internal/apperror"
 	"tappet/server/internal/auth"
+	"tappet/server/internal/catalog"
 	"tappet/server/internal/webapp"
 )
 
@@ -27,8 +28,9 @@ type Server struct {
 	PublicURL             string
 	IsPushDeliveryEnabled bool
 
-	Auth   *auth.Service
-	WebApp *webapp.App
+	Auth    *auth.Service
+	Catalog *catalog.Catalog
+	WebApp  *webapp.App
 }
 
 // GetHealth checks that the database answers.

@@ -1,3 +1,4 @@
+import { foldText } from '@/domain/text';
 import type { Bike } from '@/types/records';
 
 import type { ScheduleTemplate } from './types';
@@ -24,11 +25,9 @@ export interface TemplateMatches {
 
 /** Removes case, accents, spaces and punctuation, so that "MT‑07" equals "mt 07". */
 export function normalizeName(name: string): string {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
+  return foldText(name)
     .replace(/\+/g, 'plus')
-    .replace(/[\s\u0300-\u036f\u2010-\u2015_./'’-]/g, '');
+    .replace(/[\s\u2010-\u2015_./'-]/g, '');
 }
 
 export function normalizeMake(make: string): string {

@@ -31,10 +31,3 @@ export async function pullChanges(
   const config = { params: { since: cursor }, timeout: SYNC_TIMEOUT_MS };
   return requireServerTime(await toApiResult(client.get<Schemas['PullResponse']>('/sync', config)));
 }
-
-export function revokeShareLink(
-  client: AxiosInstance,
-  linkId: string,
-): Promise<ApiResult<Schemas['ShareLink']>> {
-  return toApiResult(client.post(`/links/${linkId}/revoke`));
-}

@@ -5,7 +5,8 @@ import { getVersion, type Entry } from '@/store/entries';
 import { listPushableEntries } from '@/store/queue';
 
 import type { ApiFailure } from '../api/result';
-import { pullChanges, pushChanges, revokeShareLink } from '../api/sync';
+import { revokeShareLink } from '../api/shareLinks';
+import { pullChanges, pushChanges } from '../api/sync';
 import { decodeChanges, encodeChanges, takePushBatch } from './wireFormat';
 
 /** Bounds the rounds of one sync. Whatever is still queued waits for the next. */
