@@ -568,6 +568,12 @@ components:
             description: 'As odometerOffset, for a replaced hour meter.',
             x-oapi-codegen-extra-tags: { validate: 'min=-100000,max=100000' },
           }
+        importId:
+          {
+            type: string,
+            format: uuid,
+            description: 'Set on the records of one import, as in ServiceLog.',
+          }
     MaintenanceJob:
       type: object
       description: At least one interval is set. The lastDone fields hold only what the rider typed for work before the logs.
@@ -870,6 +876,12 @@ components:
             description: 'The log that carries the cost.',
           }
         completedDate: { type: string, format: date, nullable: true }
+        importId:
+          {
+            type: string,
+            format: uuid,
+            description: 'Set on the records of one import, as in ServiceLog.',
+          }
     AppointmentRequest:
       type: object
       required:

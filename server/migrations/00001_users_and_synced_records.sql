@@ -76,6 +76,7 @@ CREATE TABLE odometer_readings (
     odometer_offset     double precision NOT NULL,
     engine_hours        double precision,
     engine_hours_offset double precision NOT NULL,
+    import_id           uuid,
     FOREIGN KEY (user_id, bike_id) REFERENCES bikes (user_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON odometer_readings (user_id, bike_id);
@@ -150,6 +151,7 @@ CREATE TABLE repair_items (
     notes          text NOT NULL,
     log_id         uuid,
     completed_date date,
+    import_id      uuid,
     FOREIGN KEY (user_id, bike_id) REFERENCES bikes (user_id, id) ON DELETE CASCADE,
     FOREIGN KEY (user_id, log_id) REFERENCES service_logs (user_id, id) DEFERRABLE INITIALLY DEFERRED
 );

@@ -15,4 +15,7 @@ export const LIMITS = {
   voltage: 1_000,
   linkCount: 20,
   preferredDateCount: 10,
+  accountRecordCount: 50_000,
+  importByteCount: 10 * 1024 * 1024,
+  importRowCount: 10_000,
 } as const;

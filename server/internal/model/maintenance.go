@@ -23,12 +23,13 @@ type Bike struct {
 // OdometerReading is what the dash showed on a date. A non-zero offset marks a replaced meter.
 type OdometerReading struct {
 	Record
-	BikeID            uuid.UUID `json:"bikeId" gorm:"type:uuid"`
-	Date              Date      `json:"date" gorm:"type:date"`
-	Odometer          *float64  `json:"odometer"`
-	OdometerOffset    float64   `json:"odometerOffset"`
-	EngineHours       *float64  `json:"engineHours"`
-	EngineHoursOffset float64   `json:"engineHoursOffset"`
+	BikeID            uuid.UUID  `json:"bikeId" gorm:"type:uuid"`
+	Date              Date       `json:"date" gorm:"type:date"`
+	Odometer          *float64   `json:"odometer"`
+	OdometerOffset    float64    `json:"odometerOffset"`
+	EngineHours       *float64   `json:"engineHours"`
+	EngineHoursOffset float64    `json:"engineHoursOffset"`
+	ImportID          *uuid.UUID `json:"importId,omitempty" gorm:"type:uuid"`
 }
 
 // MaintenanceJob is one row of a bike's schedule.
@@ -88,4 +89,5 @@ type RepairItem struct {
 	Notes         string     `json:"notes"`
 	LogID         *uuid.UUID `json:"logId" gorm:"type:uuid"`
 	CompletedDate *Date      `json:"completedDate" gorm:"type:date"`
+	ImportID      *uuid.UUID `json:"importId,omitempty" gorm:"type:uuid"`
 }

@@ -29,6 +29,8 @@ type wireField struct {
 	column *schema.Field
 	// rules is the validator tag that openapi.yaml declares for the property.
 	rules string
+	// isOptional is true for a property that openapi.yaml does not require.
+	isOptional bool
 }
 
 func (f wireField) getValue(record model.Synced) reflect.Value {
@@ -72,7 +74,8 @@ func newEntity[Model, Wire any](name api.EntityName) *entity {
 		if !isOnWire {
 			continue
 		}
-		field := wireField{name: fieldName, column: column, rules: rules}
+		isOptional := strings.HasSuffix(column.Tag.Get("json"), ",omitempty")
+		field := wireField{name: fieldName, column: column, rules: rules, isOptional: isOptional}
 		described.fields = append(described.fields, field)
 		if parent, isReference := parentsByFieldName[fieldName]; isReference {
 			described.references = append(described.references, reference{wireField: field, parent: parent})

@@ -120,6 +120,9 @@ func (item *pushItem) parseID(object properties) *apperror.Error {
 func (item *pushItem) parseRecord(object properties, now time.Time) *apperror.Error {
 	item.record = reflect.New(item.entity.modelType).Interface().(model.Synced)
 	for _, field := range item.entity.fields {
+		if field.isOptional && object[field.name] == nil {
+			continue
+		}
 		value := field.getValue(item.record)
 		if reason := object.decodeField(field.name, value.Addr().Interface()); reason != nil {
 			return reason
