@@ -1,0 +1,34 @@
+import '@/i18n/setup';
+
+import type { ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DialogProvider } from '@/components/DialogProvider';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { ToastHost } from '@/components/ToastHost';
+import { ServicesProvider } from '@/context/ServicesContext';
+import { SessionProvider } from '@/context/SessionContext';
+import { ThemeProvider } from '@/context/ThemeContext';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { AppServices } from '@/types/services';
+
+export function createApp(services: AppServices): () => ReactElement {
+  return function App() {
+    return (
+      <ServicesProvider services={services}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <DialogProvider>
+                <SessionProvider>
+                  <RootNavigator />
+                </SessionProvider>
+              </DialogProvider>
+              <ToastHost />
+            </ErrorBoundary>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </ServicesProvider>
+    );
+  };
+}

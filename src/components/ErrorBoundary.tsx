@@ -1,0 +1,20 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { FailureView } from './FailureView';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <FailureView kind="crash" onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,108 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/tokens';
+
+import { contentStyles, type ContentWidth } from './contentStyles';
+
+interface ScreenProps {
+  /** A ScreenHeader or a GradientHeader. */
+  header: ReactNode;
+  children: ReactNode;
+  /** Buttons that stay above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** False when the children scroll themselves, as a virtualized list does. */
+  isScrollable?: boolean;
+  width?: ContentWidth;
+}
+
+/** The frame of every screen: background, safe areas, keyboard avoidance and scrolling. */
+export function Screen({
+  header,
+  children,
+  footer,
+  isScrollable = true,
+  width = 'narrow',
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <KeyboardAvoidingView
+      role={isFocused ? 'main' : undefined}
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content already reserves.
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
+      {header}
+      {isScrollable ? (
+        <ScrollContent width={width} bottomInset={footer ? 0 : bottom}>
+          {children}
+        </ScrollContent>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && <Footer width={width}>{footer}</Footer>}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollContentProps {
+  children: ReactNode;
+  width?: ContentWidth;
+  bottomInset?: number;
+}
+
+/** A scrolling column with the screen's gutter and gaps, also for the content of a tab. */
+export function ScrollContent({
+  children,
+  width = 'narrow',
+  bottomInset = 0,
+}: ScrollContentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={[
+        contentStyles[width],
+        styles.content,
+        { paddingBottom: bottomInset + spacing.xl },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The bar of main buttons at the bottom of a screen or a tab. */
+export function Footer({
+  children,
+  width = 'narrow',
+}: Omit<ScrollContentProps, 'bottomInset'>): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+      <View style={[contentStyles[width], styles.footerContent]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  footerContent: { gap: spacing.sm },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof spacing;
+}
+
+export function Column({ gap = 'lg', style, ...props }: StackProps): ReactElement {
+  return <View {...props} style={[{ gap: spacing[gap] }, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  isWrapping = false,
+  style,
+  ...props
+}: StackProps & { isWrapping?: boolean }): ReactElement {
+  return (
+    <View
+      {...props}
+      style={[styles.row, isWrapping && styles.wrapping, { gap: spacing[gap] }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

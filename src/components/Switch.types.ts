@@ -1,0 +1,5 @@
+export interface SwitchProps {
+  label: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}

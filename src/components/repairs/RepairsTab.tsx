@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import type { Bike } from '@/types/records';
+
+// NOT_IMPLEMENTED
+export function RepairsTab(_props: { bike: Bike }): ReactElement | null {
+  return null;
+}

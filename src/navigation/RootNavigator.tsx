@@ -1,0 +1,72 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { FailureView } from '@/components/FailureView';
+import { LoadingView } from '@/components/LoadingView';
+import { AccountProvider } from '@/context/AccountContext';
+import { useSession } from '@/hooks/auth/useSession';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import type { RootStackParamList } from '@/types/navigation';
+
+import { createDeferredScreen } from './createDeferredScreen';
+import { HomeTabs } from './HomeTabs';
+import { createSignedInLinking, createSignedOutLinking } from './linking';
+import { STACK_ROUTES, type StackRoute, type StackRouteName } from './routes';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+const PRESENTATION_OPTIONS: Record<StackRoute['presentation'], NativeStackNavigationOptions> = {
+  page: {},
+  // A card, not a native modal, so that toasts stay visible above a form.
+  form: { animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false },
+  sheet: {
+    presentation: 'transparentModal',
+    animation: 'fade',
+    contentStyle: { backgroundColor: 'transparent' },
+  },
+};
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+const PublicHistoryScreen = createDeferredScreen('PublicHistoryScreen');
+
+const stackScreens = (Object.keys(STACK_ROUTES) as StackRouteName[]).map((name) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={createDeferredScreen(`${name}Screen`)}
+    options={PRESENTATION_OPTIONS[STACK_ROUTES[name].presentation]}
+  />
+));
+
+export function RootNavigator(): ReactElement {
+  const { status, user } = useSession();
+
+  if (status === 'loading') return <LoadingView />;
+  if (status === 'signedOut' || !user) {
+    return (
+      <ThemedNavigationContainer createLinking={createSignedOutLinking}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="PublicHistory" component={PublicHistoryScreen} />
+        </Stack.Navigator>
+      </ThemedNavigationContainer>
+    );
+  }
+  // The key remounts every screen when the account changes.
+  return (
+    <AccountProvider
+      key={user.id}
+      renderLoading={() => <LoadingView />}
+      renderError={(retry) => <FailureView kind="loadFailure" onRetry={retry} />}
+    >
+      <ThemedNavigationContainer createLinking={createSignedInLinking}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          {stackScreens}
+        </Stack.Navigator>
+      </ThemedNavigationContainer>
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '@/context/ThemeContext';
+import type { RootStackParamList } from '@/types/navigation';
+
+interface ThemedNavigationContainerProps {
+  createLinking(): LinkingOptions<RootStackParamList>;
+  children: ReactNode;
+}
+
+export function ThemedNavigationContainer({
+  createLinking,
+  children,
+}: ThemedNavigationContainerProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const [linking] = useState(createLinking);
+  const theme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    const { primary, background, surface: card, text, border } = colors;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, primary, background, card, text, border },
+    };
+  }, [colors, isDark]);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,26 @@
+// The web build loads this module as one separate chunk, after the first screen.
+export { AddBikeScreen } from '@/screens/bikes/AddBikeScreen';
+export { AppointmentDetailScreen } from '@/screens/appointments/AppointmentDetailScreen';
+export { AppointmentRequestScreen } from '@/screens/appointments/AppointmentRequestScreen';
+export { BikeDetailScreen } from '@/screens/bikes/BikeDetailScreen';
+export { EditBikeScreen } from '@/screens/bikes/EditBikeScreen';
+export { ImportHistoryScreen } from '@/screens/import/ImportHistoryScreen';
+export { JobDetailScreen } from '@/screens/jobs/JobDetailScreen';
+export { JobEditorScreen } from '@/screens/jobs/JobEditorScreen';
+export { LogServiceScreen } from '@/screens/history/LogServiceScreen';
+export { OdometerReadingsScreen } from '@/screens/odometer/OdometerReadingsScreen';
+export { PublicHistoryScreen } from '@/screens/sharing/PublicHistoryScreen';
+export { ReminderSettingsScreen } from '@/screens/settings/ReminderSettingsScreen';
+export { RepairEditorScreen } from '@/screens/repairs/RepairEditorScreen';
+export { ResetScheduleScreen } from '@/screens/schedule/ResetScheduleScreen';
+export { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
+export { ServiceBookScreen } from '@/screens/sharing/ServiceBookScreen';
+export { SettingsScreen } from '@/screens/settings/SettingsScreen';
+export { ShareExportScreen } from '@/screens/sharing/ShareExportScreen';
+export { ShopDetailScreen } from '@/screens/shops/ShopDetailScreen';
+export { ShopEditorScreen } from '@/screens/shops/ShopEditorScreen';
+export { ShopsScreen } from '@/screens/shops/ShopsScreen';
+export { StorageChecklistScreen } from '@/screens/storage/StorageChecklistScreen';
+export { SyncStatusScreen } from '@/screens/settings/SyncStatusScreen';
+export { TripPlannerScreen } from '@/screens/jobs/TripPlannerScreen';
+export { UpdateOdometerScreen } from '@/screens/odometer/UpdateOdometerScreen';

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+
+// NOT_IMPLEMENTED
+export function SettingsScreen(): ReactElement {
+  return <Screen header={<ScreenHeader title="Settings" />}>{null}</Screen>;
+}
