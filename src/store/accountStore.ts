@@ -24,10 +24,10 @@ export interface AccountStore {
   discardChange(id: string): Promise<void>;
   /** Caches records that an endpoint other than sync returned. */
   cacheEntries(entries: readonly Entry[]): Promise<void>;
-  /** Queues entries with their own `updatedAt`, except for records that the device already has. */
+  /** Queues entries with their own `updatedAt`, unless their records have a queued edit. */
   adoptEntries(entries: readonly Entry[]): Promise<void>;
   dropEntry(id: string): Promise<void>;
-  restampEntries(versions: ReadonlySet<string>, serverTime: string): Promise<void>;
+  restampEntries(versions: ReadonlySet<string>): Promise<void>;
   /** Resolves to true when the cache has reached the end of the server's changes. */
   applyPage(page: Page, acknowledgedVersions: ReadonlySet<string>): Promise<boolean>;
   /** Queues the whole cache, because the server does not know `unknownCursor`. */
@@ -120,12 +120,8 @@ export async function openAccountStore(options: AccountStoreOptions): Promise<Ac
     async dropEntry(id) {
       await transact(() => ({ queue: { entries: new Map([[id, null]]) } }));
     },
-    async restampEntries(versions, serverTime) {
-      const metadata = { clockOffsetMs: Date.parse(serverTime) - getCurrentTime().getTime() };
-      await transact((current) => ({
-        ...createRestampUpdate(current, versions, serverTime),
-        metadata,
-      }));
+    async restampEntries(versions) {
+      await transact((current) => createRestampUpdate(current, versions, editContext));
     },
     async applyPage(page, acknowledgedVersions) {
       const context = { ...editContext, acknowledgedVersions, receivedAt: getCurrentTime() };

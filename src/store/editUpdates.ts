@@ -64,12 +64,12 @@ export function createSaveUpdate(
 export function createRestampUpdate(
   snapshot: Snapshot,
   versions: ReadonlySet<string>,
-  serverTime: string,
+  { createStamp }: EditContext,
 ): Update {
   const entries = new Map<string, Entry>();
   for (const [id, entry] of snapshot.queue.entries) {
     if (!versions.has(getVersion(entry))) continue;
-    const updatedAt = getUpdatedAt(Date.parse(serverTime), snapshot.cache.entries.get(id));
+    const updatedAt = getUpdatedAt(createStamp(), snapshot.cache.entries.get(id));
     entries.set(id, { ...entry, record: { ...entry.record, updatedAt } } as Entry);
   }
   return { queue: { entries } };

@@ -44,21 +44,20 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     getCurrentTime: () => services.getCurrentTime(),
   });
   const engine = createSyncEngine({ store, client, scheduler: systemScheduler });
+  const requestSync = (): void => void engine.syncNow();
 
   /** Each step that fails runs again when the app returns to the foreground or reconnects. */
   async function refreshAccount(): Promise<void> {
-    const queueBefore = store.state.getState().snapshot.queue;
     await Promise.allSettled([
-      adoptPreviousAccounts({ storage: deviceStorage, apiUrl, user, store }),
+      adoptPreviousAccounts({ storage: deviceStorage, apiUrl, user, store, requestSync }),
       sessionManager.refreshUser(getDeviceTimeZone()),
       requestPersistentStorage(),
     ]);
-    if (store.state.getState().snapshot.queue !== queueBefore) await engine.syncNow();
   }
 
   function start(): () => void {
     const connectLiveUpdates = (): (() => void) =>
-      openLiveUpdates({ apiUrl, token, scheduler: systemScheduler, requestSync: engine.syncNow });
+      openLiveUpdates({ apiUrl, token, scheduler: systemScheduler, requestSync });
     const stopEngine = engine.start();
     let closeLiveUpdates = connectLiveUpdates();
     let wasConnected = true;
@@ -79,7 +78,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;
-      void engine.syncNow();
+      requestSync();
       resume();
     });
 

@@ -45,6 +45,7 @@ interface AdoptionOptions {
   apiUrl: string;
   user: User;
   store: AccountStore;
+  requestSync(): void;
 }
 
 /**
@@ -52,13 +53,16 @@ interface AdoptionOptions {
  * id. This moves that account's data to `store`, unless the rider had deleted the account.
  */
 export async function adoptPreviousAccounts(options: AdoptionOptions): Promise<void> {
-  const { storage, apiUrl, user, store } = options;
+  const { storage, apiUrl, user, store, requestSync } = options;
   for (const text of await storage.getItems(await storage.getKeys(KEY_PREFIX))) {
     const session = parseSession(text);
     if (session?.user.email !== user.email || session.user.id === user.id) continue;
     const result = await getUser(createApiClient({ apiUrl, token: session.token }));
     const code = result.isOk ? null : result.error.code;
-    if (code === 'session_expired') await moveRecords(storage, session.user.id, store);
+    if (code === 'session_expired') {
+      await moveRecords(storage, session.user.id, store);
+      requestSync();
+    }
     if (code === 'session_expired' || code === 'account_deleted') {
       await clearAccount(storage, session.user.id);
     }

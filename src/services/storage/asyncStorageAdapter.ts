@@ -1,7 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
 import { createSerialQueue } from '../serialQueue';
-import type { Commit, KeyValueStorage } from './keyValueStorage';
+import type { Commit, KeyValueStorage, StorageItem } from './keyValueStorage';
 
 export type AsyncStorageBackend = Pick<
   AsyncStorageStatic,
@@ -17,9 +17,19 @@ export function createAsyncStorageAdapter(backend: AsyncStorageBackend): KeyValu
     if (keys.length > 0) await backend.multiRemove(keys);
   }
 
+  async function addItems(items: StorageItem[]): Promise<void> {
+    try {
+      if (items.length > 0) await backend.multiSet(items);
+    } catch (error) {
+      // On a full device, a partial write must not keep the last free space.
+      await removeKeys(items.map(([key]) => key));
+      throw error;
+    }
+  }
+
   async function applyCommit(commit: Commit): Promise<boolean> {
     if ((await backend.getItem(commit.key)) !== commit.expectedValue) return false;
-    if (commit.addedItems.length > 0) await backend.multiSet(commit.addedItems);
+    await addItems(commit.addedItems);
     await backend.setItem(commit.key, commit.value);
     // The commit has taken effect, so a failed removal must not report it as failed.
     await removeKeys(commit.removedKeys).catch(() => undefined);

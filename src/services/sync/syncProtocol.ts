@@ -25,6 +25,8 @@ export function createSyncProtocol(
   const acknowledgedVersions = new Set<string>();
   /** Versions rejected during this sync. A missing parent may arrive before the next one. */
   const rejectedVersions = new Set<string>();
+  /** Versions that the server found to be in the future. */
+  const versionsAhead = new Set<string>();
 
   function listUnsentEntries(): Entry[] {
     return listPushableEntries(store.state.getState()).filter((entry) => {
@@ -38,7 +40,6 @@ export function createSyncProtocol(
     if (!result.isOk) return result.error;
     const resultsById = new Map(result.value.results.map((item) => [item.id, item]));
     const errors = new Map<string, ApiFailure | null>();
-    const versionsAhead = new Set<string>();
     for (const entry of batch) {
       const version = getVersion(entry);
       const error = resultsById.get(entry.record.id)?.error ?? null;
@@ -47,7 +48,6 @@ export function createSyncProtocol(
       else errors.set(version, error);
     }
     store.setPushErrors(errors);
-    if (versionsAhead.size > 0) await store.restampEntries(versionsAhead, result.value.serverTime);
     return null;
   }
 
@@ -92,6 +92,9 @@ export function createSyncProtocol(
     }
     // An acknowledged entry that was not delivered is still queued, and is pushed again.
     acknowledgedVersions.clear();
+    // The pull has corrected the clock, and cached the versions that the new stamps must follow.
+    if (versionsAhead.size > 0) await store.restampEntries(versionsAhead);
+    versionsAhead.clear();
     return null;
   }
 
