@@ -29,5 +29,12 @@ CREATE TABLE rate_limit_counters (
     expires_at  timestamptz NOT NULL
 );
 
+-- One row per appointment request whose email is being sent.
+CREATE TABLE appointment_claims (
+    appointment_id uuid PRIMARY KEY REFERENCES appointment_requests ON DELETE CASCADE,
+    user_id        uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    expires_at     timestamptz NOT NULL
+);
+
 -- +goose Down
-DROP TABLE rate_limit_counters, sign_in_codes, account_deletion_markers, sessions;
+DROP TABLE appointment_claims, rate_limit_counters, sign_in_codes, account_deletion_markers, sessions;

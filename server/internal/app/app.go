@@ -10,6 +10,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"tappet/server/internal/appointment"
 	"tappet/server/internal/auth"
 	"tappet/server/internal/catalog"
 	"tappet/server/internal/config"
@@ -73,6 +74,13 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		GoogleVerifier: dependencies.GoogleVerifier,
 		GetCurrentTime: getCurrentTime,
 	})
+	server.Appointments = appointment.Service{
+		DB:             db,
+		Logger:         dependencies.Logger,
+		Limiter:        limiter,
+		MailSender:     dependencies.MailSender,
+		GetCurrentTime: getCurrentTime,
+	}
 
 	handler, err := httpapi.NewRouter(server, httpapi.RouterOptions{
 		TrustedProxies:  settings.TrustedProxies,

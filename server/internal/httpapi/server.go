@@ -11,6 +11,7 @@ import (
 
 	"tappet/server/internal/api"
 	"tappet/server/internal/apperror"
+	"tappet/server/internal/appointment"
 	"tappet/server/internal/auth"
 	"tappet/server/internal/catalog"
 	"tappet/server/internal/webapp"
@@ -28,9 +29,10 @@ type Server struct {
 	PublicURL             string
 	IsPushDeliveryEnabled bool
 
-	Auth    *auth.Service
-	Catalog *catalog.Catalog
-	WebApp  *webapp.App
+	Auth         *auth.Service
+	Catalog      *catalog.Catalog
+	Appointments appointment.Service
+	WebApp       *webapp.App
 }
 
 // GetHealth checks that the database answers.
