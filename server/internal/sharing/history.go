@@ -69,18 +69,14 @@ func buildServices(records sharedRecords, meters bikeMeters) []api.PublicService
 }
 
 func buildRepairs(records sharedRecords) []api.PublicRepair {
-	hasCostByLogID := make(map[uuid.UUID]bool, len(records.logs))
-	for _, log := range records.logs {
-		hasCostByLogID[log.ID] = log.Cost != nil
-	}
-
 	repairs := make([]api.PublicRepair, len(records.repairs))
 	for index, item := range records.repairs {
 		repair := api.PublicRepair{Kind: api.RepairKind(item.Kind), Title: item.Title}
 		if item.CompletedDate != nil {
 			repair.CompletedDate = &types.Date{Time: toTime(*item.CompletedDate)}
 		}
-		if item.LogID == nil || !hasCostByLogID[*item.LogID] {
+		// A linked log carries the cost, so that it counts once.
+		if item.LogID == nil {
 			repair.Cost = toPublicCost(records.link, item.ActualCost, item.Currency)
 		}
 		repairs[index] = repair

@@ -57,7 +57,7 @@ func (r *sharedRecords) load(tx *gorm.DB, token string) error {
 		ofBike.Select("id", "name").Find(&r.jobs).Error,
 		ofBike.Select("created_at", "date", "odometer", "odometer_offset", "engine_hours", "engine_hours_offset").
 			Find(&r.readings).Error,
-		ofBike.Select("id", "created_at", "date", "odometer", "engine_hours", "job_ids", "title", "cost", "currency",
+		ofBike.Select("created_at", "date", "odometer", "engine_hours", "job_ids", "title", "cost", "currency",
 			"shop_name", "CASE WHEN private_notes THEN '' ELSE notes END AS notes").
 			Order("created_at DESC, id").Find(&r.logs).Error,
 		ofBike.Select("kind", "title", "completed_date", "actual_cost", "currency", "log_id").

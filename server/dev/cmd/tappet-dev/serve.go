@@ -18,6 +18,7 @@ import (
 	"gorm.io/gorm"
 
 	"tappet/server/dev/control"
+	"tappet/server/dev/demo"
 	"tappet/server/dev/devgoogle"
 	"tappet/server/dev/inbox"
 	"tappet/server/internal/app"
@@ -59,6 +60,9 @@ func serve(ctx context.Context, options settings, db *gorm.DB) error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	if !options.IsEphemeral {
+		if err := demo.CreateAccountIfAbsent(ctx, db, application.API.Auth, time.Now()); err != nil {
+			return err
+		}
 		mailInbox.SetMessageHandler(printSignInCode)
 		group.Go(func() error { return application.RunScheduledJobs(ctx) })
 	}
