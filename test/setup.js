@@ -9,6 +9,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `tappet://${path}`,
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./mocks/expoSecureStore').expoSecureStoreMock);
 jest.mock('expo-notifications', () => require('./mocks/expoNotifications').expoNotificationsMock);
