@@ -7,7 +7,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string {
   const path = (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
+    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
     .find(existsSync);
   if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return path;
