@@ -1,8 +1,97 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { FloatingButton } from '@/components/FloatingButton';
+import { ScrollContent } from '@/components/Screen';
+import { Column } from '@/components/Stack';
+import { isFilterActive, NO_FILTER } from '@/domain/history/search';
+import { useHistory } from '@/hooks/history/useHistory';
+import { spacing } from '@/theme/tokens';
 import type { Bike } from '@/types/records';
 
-// NOT_IMPLEMENTED
-export function HistoryTab(_props: { bike: Bike }): ReactElement | null {
-  return null;
+import { CostCard } from './CostCard';
+import { HistoryFilterBar } from './HistoryFilterBar';
+import { LogRow } from './LogRow';
+import { YearList } from './YearList';
+
+export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { hasLogs, matchingLogs, loggedJobs, costSummaries } = useHistory(bike, filter);
+  const openLogService = () => navigation.navigate('LogService', { bikeId: bike.id });
+  const importButton = {
+    icon: 'upload-file',
+    label: t('history.import'),
+    onPress: () => navigation.navigate('ImportHistory', { bikeId: bike.id }),
+  } as const;
+  const costCard = <CostCard summaries={costSummaries} displayUnit={bike.displayUnit} />;
+
+  if (!hasLogs) {
+    return (
+      <ScrollContent bottomInset={bottom}>
+        {costCard}
+        <EmptyState
+          isCompact
+          icon="history"
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+        >
+          <Button icon="add" label={t('history.logService')} onPress={openLogService} />
+          <Button variant="secondary" {...importButton} />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+
+  const header = (
+    <Column gap="md">
+      {/* The results of a search need the room above the keyboard. */}
+      {!isFilterActive(filter) && costCard}
+      <HistoryFilterBar
+        filter={filter}
+        onChange={setFilter}
+        loggedJobs={loggedJobs}
+        matchingLogs={matchingLogs}
+      />
+    </Column>
+  );
+  const footer =
+    matchingLogs.length > 0 ? (
+      <Button variant="text" isCompact {...importButton} style={styles.importButton} />
+    ) : (
+      <EmptyState
+        isCompact
+        icon="search-off"
+        tone="neutral"
+        title={t('history.noResults.title')}
+        message={t('history.noResults.message')}
+      >
+        <Button
+          variant="secondary"
+          label={t('history.noResults.action')}
+          onPress={() => setFilter(NO_FILTER)}
+        />
+      </EmptyState>
+    );
+
+  return (
+    <>
+      <YearList
+        records={matchingLogs}
+        renderRow={(log) => <LogRow log={log} bike={bike} />}
+        header={header}
+        footer={footer}
+      />
+      <FloatingButton label={t('history.logService')} onPress={openLogService} />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ importButton: { alignSelf: 'center', marginTop: spacing.md } });

@@ -8,6 +8,12 @@ export interface HistoryFilter {
   jobId: string | null;
 }
 
+export const NO_FILTER: HistoryFilter = { query: '', jobId: null };
+
+export function isFilterActive({ query, jobId }: HistoryFilter): boolean {
+  return query.trim() !== '' || jobId !== null;
+}
+
 export type HistorySearch = (logs: readonly ServiceLog[], filter: HistoryFilter) => ServiceLog[];
 
 /**

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  buildBikeMeters,
+  getTrackedMeters,
+  METER_FIELDS,
+  type MeterRecord,
+  toTotal,
+} from '@/domain/odometer';
+import { useBikeRecords } from '@/hooks/data/useBikeRecords';
+import type { Bike } from '@/types/records';
+
+import { useMeterText } from './useMeterText';
+
+/** Returns what the dash showed at `record`, per meter, with the total where the two differ. */
+export function useRecordValuesText(bike: Bike, record: MeterRecord): string[] {
+  const { t } = useTranslation();
+  const { formatValue } = useMeterText(bike);
+  const readings = useBikeRecords('odometerReadings', bike.id);
+  // Totals depend only on the replacements, which are readings.
+  const meters = useMemo(() => buildBikeMeters(readings, []), [readings]);
+
+  return getTrackedMeters(bike).flatMap((meter) => {
+    const dashValue = record[METER_FIELDS[meter].value];
+    if (dashValue === null) return [];
+    const value = formatValue(meter, dashValue);
+    const total = formatValue(meter, toTotal(meters[meter], dashValue, record));
+    return value === total ? value : t('odometer.valueWithTotal', { value, total });
+  });
+}
