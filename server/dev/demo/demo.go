@@ -42,7 +42,11 @@ func pushGarage(ctx context.Context, db *gorm.DB, userID uuid.UUID, now time.Tim
 	if err != nil {
 		return err
 	}
-	response, err := store.Push(ctx, db, userID, body, now)
+	var request store.PushRequest
+	if err := json.Unmarshal(body, &request); err != nil {
+		return err
+	}
+	response, err := store.Push(ctx, db, userID, request, now)
 	if err != nil {
 		return err
 	}

@@ -15,6 +15,7 @@ import (
 	"tappet/server/internal/catalog"
 	"tappet/server/internal/config"
 	"tappet/server/internal/httpapi"
+	"tappet/server/internal/live"
 	"tappet/server/internal/mail"
 	"tappet/server/internal/ratelimit"
 	"tappet/server/internal/webapp"
@@ -64,6 +65,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		PublicURL:             settings.PublicURL,
 		IsPushDeliveryEnabled: dependencies.PushSender != nil,
 		Catalog:               scheduleCatalog,
+		Live:                  live.NewHub(db, dependencies.Logger),
 		WebApp:                webapp.New(os.DirFS(settings.WebDirectory), settings.PublicURL),
 	}
 	server.Auth = auth.NewService(auth.Options{

@@ -20,6 +20,9 @@ const (
 
 // Serve answers HTTP requests on listener until ctx ends, then waits for the requests in progress.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	stopLiveUpdates := a.API.Live.Start()
+	defer stopLiveUpdates()
+
 	server := &http.Server{
 		Handler:           a.handler,
 		ReadHeaderTimeout: readHeaderTimeout,

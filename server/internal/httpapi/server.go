@@ -14,6 +14,7 @@ import (
 	"tappet/server/internal/appointment"
 	"tappet/server/internal/auth"
 	"tappet/server/internal/catalog"
+	"tappet/server/internal/live"
 	"tappet/server/internal/webapp"
 )
 
@@ -32,6 +33,7 @@ type Server struct {
 	Auth         *auth.Service
 	Catalog      *catalog.Catalog
 	Appointments appointment.Service
+	Live         *live.Hub
 	WebApp       *webapp.App
 }
 

@@ -23,11 +23,9 @@ func (s subscription) signal() {
 
 // Hub connects WebSockets to PostgreSQL's LISTEN and NOTIFY.
 type Hub struct {
-	db      *gorm.DB
-	logger  *slog.Logger
-	cancel  context.CancelFunc
-	closed  <-chan struct{}
-	workers sync.WaitGroup
+	db     *gorm.DB
+	logger *slog.Logger
+	closed chan struct{}
 
 	mutex          sync.Mutex
 	subscriptions  map[uuid.UUID]map[subscription]bool
@@ -35,24 +33,28 @@ type Hub struct {
 	hasUnpublished subscription
 }
 
-// StartHub returns a running Hub. It holds one connection of db's pool until Close.
-func StartHub(db *gorm.DB, logger *slog.Logger) *Hub {
-	ctx, cancel := context.WithCancel(context.Background())
-	hub := &Hub{
-		db: db, logger: logger, cancel: cancel, closed: ctx.Done(),
+// NewHub returns a Hub that signals nothing until Start.
+func NewHub(db *gorm.DB, logger *slog.Logger) *Hub {
+	return &Hub{
+		db: db, logger: logger, closed: make(chan struct{}),
 		subscriptions:  map[uuid.UUID]map[subscription]bool{},
 		unpublishedIDs: map[uuid.UUID]bool{},
 		hasUnpublished: make(subscription, 1),
 	}
-	hub.workers.Go(func() { hub.runListener(ctx) })
-	hub.workers.Go(func() { hub.runPublisher(ctx) })
-	return hub
 }
 
-// Close stops the Hub and makes its WebSockets close.
-func (h *Hub) Close() {
-	h.cancel()
-	h.workers.Wait()
+// Start runs the Hub, which holds one pooled connection. The returned function stops it and makes
+// its WebSockets close.
+func (h *Hub) Start() (stop func()) {
+	ctx, cancel := context.WithCancel(context.Background())
+	var workers sync.WaitGroup
+	workers.Go(func() { h.runListener(ctx) })
+	workers.Go(func() { h.runPublisher(ctx) })
+	return func() {
+		close(h.closed)
+		cancel()
+		workers.Wait()
+	}
 }
 
 func (h *Hub) subscribe(userID uuid.UUID) subscription {

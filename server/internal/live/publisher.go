@@ -11,8 +11,11 @@ import (
 	"tappet/server/internal/store"
 )
 
-// publishInterval is the minimum time between two NOTIFY statements of one instance.
-const publishInterval = 20 * time.Millisecond
+const (
+	// publishInterval is the minimum time between two NOTIFY statements of one instance.
+	publishInterval = 20 * time.Millisecond
+	notifyTimeout   = 5 * time.Second
+)
 
 // Publish signals the account's devices after a commit, without waiting. PostgreSQL takes one
 // global lock for a commit that notifies, so the signals of concurrent pushes share a statement.
@@ -23,24 +26,38 @@ func (h *Hub) Publish(userID uuid.UUID) {
 	h.hasUnpublished.signal()
 }
 
+// runPublisher publishes until ctx ends, and then once more for the last pushes.
 func (h *Hub) runPublisher(ctx context.Context) {
 	for {
 		select {
 		case <-ctx.Done():
+			_ = h.notifyUnpublished(context.WithoutCancel(ctx))
 			return
 		case <-h.hasUnpublished:
 		}
-		delay := publishInterval
-		userIDs := h.takeUnpublishedIDs()
-		if err := store.NotifyAccounts(h.db.WithContext(ctx), userIDs); err != nil && ctx.Err() == nil {
+		if err := h.notifyUnpublished(context.WithoutCancel(ctx)); err != nil {
 			h.logger.Warn("NOTIFY failed", "error", err)
-			delay = reconnectDelay
-			for _, userID := range userIDs {
-				h.Publish(userID)
-			}
+			time.Sleep(reconnectDelay)
 		}
-		time.Sleep(delay)
+		time.Sleep(publishInterval)
 	}
+}
+
+// notifyUnpublished keeps the accounts for the next attempt if it fails.
+func (h *Hub) notifyUnpublished(ctx context.Context) error {
+	userIDs := h.takeUnpublishedIDs()
+	if len(userIDs) == 0 {
+		return nil
+	}
+	ctx, cancel := context.WithTimeout(ctx, notifyTimeout)
+	defer cancel()
+	err := store.NotifyAccounts(h.db.WithContext(ctx), userIDs)
+	if err != nil {
+		for _, userID := range userIDs {
+			h.Publish(userID)
+		}
+	}
+	return err
 }
 
 func (h *Hub) takeUnpublishedIDs() []uuid.UUID {

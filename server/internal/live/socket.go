@@ -94,7 +94,7 @@ func readUntilDisconnected(socket *websocket.Conn, disconnected chan<- struct{})
 	extendDeadline := func(string) error { return socket.SetReadDeadline(time.Now().Add(pongTimeout)) }
 	socket.SetPongHandler(extendDeadline)
 	for err := extendDeadline(""); err == nil; {
-		_, _, err = socket.NextReader()
+		_, _, err = socket.ReadMessage()
 	}
 }
 

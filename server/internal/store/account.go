@@ -56,7 +56,7 @@ func lockAccount(tx *gorm.DB, userID uuid.UUID) (*lockedAccount, error) {
 	err := tx.Raw("SELECT change_count, record_count FROM users WHERE id = ? FOR NO KEY UPDATE", userID).
 		Row().Scan(&account.changeCount, &account.recordCount)
 	if errors.Is(err, sql.ErrNoRows) {
-		return nil, ErrAccountDeleted
+		return nil, errAccountMissing
 	}
 	return account, err
 }

@@ -49,18 +49,15 @@ type properties map[string]json.RawMessage
 
 // parsePush decodes and validates each change alone. An invalid one gives a rejected item, and
 // only a malformed envelope or too many changes give an error.
-func parsePush(body []byte, now time.Time) ([]*pushItem, error) {
-	var request struct {
-		Changes properties `json:"changes"`
-	}
-	if err := json.Unmarshal(body, &request); err != nil || request.Changes == nil {
-		return nil, apperror.New(api.ErrorCodeInvalidRequest, "body must be a JSON object with an object named changes")
+func parsePush(request PushRequest, now time.Time) ([]*pushItem, error) {
+	if request.Changes == nil {
+		return nil, apperror.NewInvalidField("changes", "changes is required")
 	}
 	var items []*pushItem
 	for _, section := range slices.Sorted(maps.Keys(request.Changes)) {
 		decoder := json.NewDecoder(bytes.NewReader(request.Changes[section]))
 		if token, _ := decoder.Token(); token != json.Delim('[') {
-			return nil, apperror.New(api.ErrorCodeInvalidRequest, "each property of changes must be an array")
+			return nil, apperror.NewInvalidField("changes", "each property of changes must be an array")
 		}
 		for decoder.More() {
 			if len(items) == MaxChangeCount {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +14,9 @@ import (
 
 // maxPageSize bounds the memory of a pull, in bytes. It exceeds the size of any one record.
 const maxPageSize = 4 << 20
+
+// envelopeSize is enough for all of a response except its records, in bytes.
+const envelopeSize = 512
 
 // One statement reads the commit and the page from one snapshot. It returns one row per section,
 // one row with a NULL section for an empty page, and no row for an unknown cursor.
@@ -87,15 +89,19 @@ func Pull(ctx context.Context, db *gorm.DB, userID uuid.UUID, since string) (Pag
 
 // EncodeJSON returns the PullResponse schema. It concatenates the stored payloads, so no record
 // is decoded.
-func (p Page) EncodeJSON(now time.Time) string {
-	parts := []string{`{"changes":{`}
+func (p Page) EncodeJSON(now time.Time) []byte {
+	size := envelopeSize
+	for _, section := range p.sections {
+		size += len(section.payloads)
+	}
+	body := append(make([]byte, 0, size), `{"changes":{`...)
 	for index, section := range p.sections {
 		if index > 0 {
-			parts = append(parts, ",")
+			body = append(body, ',')
 		}
-		parts = append(parts, `"`, section.name, `":[`, section.payloads, "]")
+		body = fmt.Appendf(body, "%q:[", section.name)
+		body = append(append(body, section.payloads...), ']')
 	}
 	hasMore := p.cursor.changeNumber < p.cursor.commitNumber
-	parts = append(parts, fmt.Sprintf(`},"cursor":%q,"hasMore":%t,"serverTime":%q}`, p.cursor, hasMore, model.NewTimestamp(now)))
-	return strings.Join(parts, "")
+	return fmt.Appendf(body, `},"cursor":%q,"hasMore":%t,"serverTime":%q}`, p.cursor, hasMore, model.NewTimestamp(now))
 }

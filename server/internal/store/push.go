@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"encoding/json"
 	"slices"
 	"time"
 
@@ -14,6 +15,11 @@ import (
 	"tappet/server/internal/apperror"
 	"tappet/server/internal/model"
 )
+
+// PushRequest is the PushRequest schema, with its arrays not yet decoded.
+type PushRequest struct {
+	Changes map[string]json.RawMessage `json:"changes"`
+}
 
 // PushResponse is the PushResponse schema.
 type PushResponse struct {
@@ -26,11 +32,11 @@ func (r PushResponse) HasChanges() bool {
 	return slices.ContainsFunc(r.Results, func(result api.PushResult) bool { return result.Error == nil })
 }
 
-// Push applies a PushRequest body in one transaction. Every change that is not rejected gets a new
+// Push applies request in one transaction. Every change that is not rejected gets a new
 // change number, so the next pull delivers its record or its tombstone. Push sends no
 // notification, because NOTIFY inside a transaction serializes the commits of all accounts.
-func Push(ctx context.Context, db *gorm.DB, userID uuid.UUID, body []byte, now time.Time) (PushResponse, error) {
-	items, err := parsePush(body, now)
+func Push(ctx context.Context, db *gorm.DB, userID uuid.UUID, request PushRequest, now time.Time) (PushResponse, error) {
+	items, err := parsePush(request, now)
 	if err != nil {
 		return PushResponse{}, err
 	}

@@ -22,7 +22,8 @@ const MaxRecordCount = 50_000
 
 // Errors that a client may see.
 var (
-	ErrAccountDeleted = apperror.New(api.ErrorCodeAccountDeleted, "the account does not exist")
+	// errAccountMissing makes the client retry, so that authentication tells a deletion from a restore.
+	errAccountMissing = apperror.New(api.ErrorCodeServiceUnavailable, "the account was removed during the request")
 	// ErrIDUnavailable means that an id belongs to another account, another entity or a tombstone.
 	ErrIDUnavailable      = apperror.NewNotFound("record")
 	ErrRecordLimitReached = apperror.NewLimitExceeded(api.ErrorCodeRecordLimitReached, MaxRecordCount,

@@ -1,7 +1,6 @@
 package store_test
 
 import (
-	"os"
 	"testing"
 	"time"
 
@@ -16,8 +15,6 @@ import (
 )
 
 var now = time.Date(2026, time.June, 15, 12, 0, 0, 0, time.UTC)
-
-func TestMain(m *testing.M) { os.Exit(testdb.Run(m)) }
 
 func createUser(t testing.TB, db *gorm.DB) uuid.UUID {
 	user := &model.User{ID: uuid.New(), Email: uuid.NewString() + "@example.com", TimeZone: "UTC", CreatedAt: now}
