@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"tappet/server/dev/devpush"
 	"tappet/server/dev/inbox"
 	"tappet/server/internal/api"
 	"tappet/server/internal/app"
@@ -19,8 +20,9 @@ var inboxPage []byte
 
 // Controller holds what the routes act on.
 type Controller struct {
-	App   *app.App
-	Inbox *inbox.Inbox
+	App    *app.App
+	Inbox  *inbox.Inbox
+	Pushes *devpush.Sender
 }
 
 // NewRouter returns the handler of the page and the control routes.
@@ -30,6 +32,8 @@ func (controller Controller) NewRouter() http.Handler {
 	router.GET("/api/messages", controller.listMessages)
 	router.POST("/api/sessions", controller.createSession)
 	router.POST("/api/smtp-failures", controller.setSMTPFailure)
+	router.POST("/api/reminders/run", controller.runReminders)
+	router.GET("/api/pushes", controller.listPushes)
 	return router
 }
 

@@ -18,13 +18,9 @@ import (
 	"tappet/server/internal/live"
 	"tappet/server/internal/mail"
 	"tappet/server/internal/ratelimit"
+	"tappet/server/internal/reminder"
 	"tappet/server/internal/webapp"
 )
-
-// PushSender delivers a push notification to the device that token names.
-type PushSender interface {
-	Send(ctx context.Context, token, title, body string) error
-}
 
 // Dependencies holds everything outside the process that the server uses.
 type Dependencies struct {
@@ -33,7 +29,7 @@ type Dependencies struct {
 	MailSender     mail.Sender
 	GoogleVerifier auth.GoogleVerifier
 	// PushSender is nil when no push is delivered.
-	PushSender     PushSender
+	PushSender     reminder.PushSender
 	GetCurrentTime func() time.Time
 	// IsAllowedOrigin enables CORS when it is not nil.
 	IsAllowedOrigin func(origin string) bool
@@ -43,6 +39,8 @@ type Dependencies struct {
 type App struct {
 	// API holds the services behind the HTTP operations.
 	API *httpapi.Server
+	// Reminders is the daily reminder job.
+	Reminders reminder.Job
 
 	handler http.Handler
 	logger  *slog.Logger
@@ -91,5 +89,13 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err != nil {
 		return nil, err
 	}
-	return &App{API: server, handler: handler, logger: dependencies.Logger}, nil
+	reminders := reminder.Job{
+		DB:             db,
+		Logger:         dependencies.Logger,
+		MailSender:     dependencies.MailSender,
+		PushSender:     dependencies.PushSender,
+		PublicURL:      settings.PublicURL,
+		GetCurrentTime: getCurrentTime,
+	}
+	return &App{API: server, Reminders: reminders, handler: handler, logger: dependencies.Logger}, nil
 }

@@ -19,6 +19,7 @@ type scheduledJob struct {
 func (a *App) listScheduledJobs() []scheduledJob {
 	return []scheduledJob{
 		{name: "delete expired rows", schedule: "17 * * * *", run: a.API.Auth.DeleteExpired},
+		{name: "send reminders", schedule: "*/5 * * * *", run: a.Reminders.Run},
 	}
 }
 

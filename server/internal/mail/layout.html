@@ -14,6 +14,8 @@
     .text { color: #F1F5F9 !important; }
     .muted, .muted a { color: #9CA9BC !important; }
     .tint { background: #12324A !important; color: #7DD3F7 !important; }
+    .overdue { background: #431A1F !important; color: #FCA5A5 !important; }
+    .due-soon { background: #3D2F10 !important; color: #FCD34D !important; }
     .divider { border-color: #27344A !important; }
     .button { background: #4CC3F0 !important; color: #06233A !important; }
   }

@@ -24,7 +24,7 @@ type link struct {
 // "preheader" (the preview line in an inbox), "content" and "footer". It panics on a syntax error.
 //
 // Content can use {{template "button" (link "Open Tappet" .URL)}}, and the classes text, muted,
-// tint and divider, which switch its inline light colors to the dark theme.
+// tint, overdue, due-soon and divider, which switch its inline light colors to the dark theme.
 func MustParseTemplate(source string) Template {
 	functions := template.FuncMap{"link": func(label, url string) link { return link{Label: label, URL: url} }}
 	layout := template.Must(template.New("layout").Funcs(functions).Parse(layoutSource))

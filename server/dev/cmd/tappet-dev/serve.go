@@ -20,6 +20,7 @@ import (
 	"tappet/server/dev/control"
 	"tappet/server/dev/demo"
 	"tappet/server/dev/devgoogle"
+	"tappet/server/dev/devpush"
 	"tappet/server/dev/inbox"
 	"tappet/server/internal/app"
 	"tappet/server/internal/config"
@@ -56,7 +57,7 @@ func serve(ctx context.Context, options settings, db *gorm.DB) error {
 	if err != nil {
 		return err
 	}
-	controller := control.Controller{App: application, Inbox: mailInbox}
+	controller := control.Controller{App: application, Inbox: mailInbox, Pushes: &devpush.Sender{}}
 
 	group, ctx := errgroup.WithContext(ctx)
 	if !options.IsEphemeral {
