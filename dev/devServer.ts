@@ -13,7 +13,7 @@ export interface DevServer {
   inboxUrl: string;
   /** Resolves when the process has exited. */
   exit: Promise<unknown>;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 interface DevServerOptions {
@@ -47,8 +47,8 @@ export async function startDevServer({
   return {
     ...urls,
     exit,
-    async stop() {
-      child.kill('SIGTERM');
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
       await exit;
     },
   };
