@@ -27,7 +27,7 @@ export function Section({
   children,
   footnote,
   ...titleProps
-}: SectionTitleProps & { children: ReactNode; footnote?: string }): ReactElement {
+}: SectionTitleProps & { children?: ReactNode; footnote?: string }): ReactElement {
   return (
     <Column gap="sm">
       <SectionTitle {...titleProps} />
