@@ -31,6 +31,7 @@ test('changes the default currency', async () => {
 test('keeps the theme after a restart', async () => {
   const app = await openSettings();
   fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await screen.findByRole('radio', { name: 'Dark', checked: true });
 
   app.restart();
 
