@@ -39,6 +39,17 @@ describe('stamps', () => {
     expect(getRecords(store, 'bikes')[0].updatedAt).toBe('2026-06-02T10:00:00.000Z');
   });
 
+  test('a response that is handled hours late does not set the clock back', async () => {
+    let now = new Date(TEST_TIME);
+    const store = await openTestStore({ getCurrentTime: () => now });
+    const request = store.createPageRequest();
+    now = new Date('2026-06-01T18:00:00.000Z');
+    const page = { ...request, entries: [], cursor: '1', hasMore: false, serverTime: TEST_TIME };
+    await store.applyPage(page, new Set());
+    await store.saveChanges(toUpserts('bikes', bike));
+    expect(getRecords(store, 'bikes')[0].updatedAt).toBe('2026-06-01T18:00:00.000Z');
+  });
+
   test('an edit is later than the version it replaces when the clock is behind', async () => {
     const store = await openTestStore();
     await deliverEntries(
@@ -151,9 +162,10 @@ describe('pulled pages', () => {
 
   test('a page for an earlier cursor is ignored', async () => {
     const store = await openTestStore();
+    const request = store.createPageRequest();
     await deliverEntries(store, []);
     const entries = toUpserts('bikes', bike);
-    const page = { since: null, entries, cursor: 'old', hasMore: false, serverTime: TEST_TIME };
+    const page = { ...request, entries, cursor: 'old', hasMore: false, serverTime: TEST_TIME };
     await store.applyPage(page, new Set());
     expect(getRecords(store, 'bikes')).toEqual([]);
   });
@@ -197,6 +209,14 @@ describe('an edit of the default preferences', () => {
     await deliverEntries(store, toUpserts('reminderPrefs', serverPreferences));
     const entries = listPushableEntries(store.state.getState());
     expect(entries.map(({ record }) => record)).toMatchObject(expected);
+  });
+
+  test('keeps its time when that record was sent before the edit', async () => {
+    const store = await openTestStore();
+    await editDefaults(store);
+    const serverTime = '2026-06-01T09:59:00.000Z';
+    await deliverEntries(store, toUpserts('reminderPrefs', serverPreferences), { serverTime });
+    expect(getRecords(store, 'reminderPrefs')).toMatchObject([{ updatedAt: TEST_TIME }]);
   });
 
   test('changes only its own field when saved after that record arrived', async () => {

@@ -10,7 +10,7 @@ import { deriveAccountState, EMPTY_ACCOUNT_STATE, type AccountState } from './ac
 import { createDiscardUpdate, createRestampUpdate, createSaveUpdate } from './editUpdates';
 import type { Entry } from './entries';
 import type { Snapshot, Update } from './snapshot';
-import { createPageUpdate, createRequeueUpdate, type Page } from './syncUpdates';
+import { createPageUpdate, createRequeueUpdate, type Page, type PageRequest } from './syncUpdates';
 
 /** Stamps run ahead of the clock by 1 ms per record. A larger lead means that the clock was reset. */
 const MAXIMUM_STAMP_LEAD_MS = 60_000;
@@ -28,6 +28,7 @@ export interface AccountStore {
   adoptEntries(entries: readonly Entry[]): Promise<void>;
   dropEntry(id: string): Promise<void>;
   restampEntries(versions: ReadonlySet<string>): Promise<void>;
+  createPageRequest(): PageRequest;
   /** Resolves to true when the cache has reached the end of the server's changes. */
   applyPage(page: Page, acknowledgedVersions: ReadonlySet<string>): Promise<boolean>;
   /** Queues the whole cache, because the server does not know `unknownCursor`. */
@@ -123,6 +124,7 @@ export async function openAccountStore(options: AccountStoreOptions): Promise<Ac
     async restampEntries(versions) {
       await transact((current) => createRestampUpdate(current, versions, editContext));
     },
+    createPageRequest: () => ({ since: snapshot.metadata.cursor, requestedAt: getCurrentTime() }),
     async applyPage(page, acknowledgedVersions) {
       const context = { ...editContext, acknowledgedVersions, receivedAt: getCurrentTime() };
       // A page is stale when another tab has moved the cursor since the request.

@@ -5,9 +5,13 @@ import { isPlaceholderPreferences } from './queue';
 import { getLatestEntry, type Snapshot, type Update } from './snapshot';
 import { listUnreadableSegments } from './table';
 
-export interface Page {
-  /** The cursor that the page was requested with. */
+export interface PageRequest {
   since: string | null;
+  /** By the device's clock. */
+  requestedAt: Date;
+}
+
+export interface Page extends PageRequest {
   entries: readonly Entry[];
   cursor: string;
   hasMore: boolean;
@@ -24,6 +28,17 @@ interface PageContext extends EditContext {
 function isCoveredBy(entry: Entry, cachedEntry: Entry | undefined): boolean {
   if (entry.isDeleted || !cachedEntry) return false;
   return cachedEntry.record.updatedAt >= entry.record.updatedAt;
+}
+
+/**
+ * The server read its clock between the request and the response, which a suspended app may handle
+ * hours later. The offset therefore moves only as far as that interval requires.
+ */
+function getClockOffset(previousOffsetMs: number, page: Page, receivedAt: Date): number {
+  const serverTime = Date.parse(page.serverTime);
+  const minimumOffsetMs = serverTime - receivedAt.getTime();
+  const maximumOffsetMs = serverTime - page.requestedAt.getTime();
+  return Math.max(minimumOffsetMs, Math.min(previousOffsetMs, maximumOffsetMs));
 }
 
 /** Caches a pulled page, moves the cursor, and drops the queue entries that the cache now covers. */
@@ -47,7 +62,8 @@ export function createPageUpdate(snapshot: Snapshot, page: Page, context: PageCo
     } else if (isPlaceholderPreferences(entry)) {
       if (cachedEntry?.entity !== 'reminderPrefs' || cachedEntry.isDeleted) continue;
       const record = mergePreferences(cachedEntry.record, entry.record, context.defaultPreferences);
-      const updatedAt = getUpdatedAt(Date.parse(page.serverTime), cachedEntry);
+      const stamp = Math.max(Date.parse(page.serverTime), Date.parse(entry.record.updatedAt));
+      const updatedAt = getUpdatedAt(stamp, cachedEntry);
       queue.set(id, { entity: 'reminderPrefs', record: { ...record, updatedAt } });
     } else if (context.acknowledgedVersions.has(getVersion(entry))) {
       if (cache.has(id) || isCoveredBy(entry, cachedEntry)) queue.set(id, null);
@@ -63,7 +79,7 @@ export function createPageUpdate(snapshot: Snapshot, page: Page, context: PageCo
     queue: { entries: queue },
     metadata: {
       cursor: shouldRestart ? null : page.cursor,
-      clockOffsetMs: Date.parse(page.serverTime) - context.receivedAt.getTime(),
+      clockOffsetMs: getClockOffset(snapshot.metadata.clockOffsetMs, page, context.receivedAt),
       ...(isComplete && { lastSyncedAt: context.receivedAt.toISOString() }),
     },
   };

@@ -1,10 +1,10 @@
-import axios, { AxiosError } from 'axios';
+import axios, { AxiosError, getAdapter } from 'axios';
 
 import { createApiClient } from '@/services/api/client';
 
 /** Holds every request and response until the simulation delivers or drops it. */
 export function createNetwork(apiUrl: string) {
-  const sendRequest = axios.getAdapter(axios.defaults.adapter);
+  const sendRequest = getAdapter(axios.defaults.adapter);
   const messages = [];
   let activeRequest = Promise.resolve();
 

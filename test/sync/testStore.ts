@@ -34,7 +34,7 @@ export function getRecordIds(store, entity) {
 
 /** Applies `entries` as the last page of a pull. */
 export function deliverEntries(store, entries, { acknowledged = [], serverTime = TEST_TIME } = {}) {
-  const since = store.state.getState().snapshot.metadata.cursor;
-  const page = { since, entries, cursor: `${since}+`, hasMore: false, serverTime };
+  const request = store.createPageRequest();
+  const page = { ...request, entries, cursor: `${request.since}+`, hasMore: false, serverTime };
   return store.applyPage(page, new Set(acknowledged));
 }

@@ -78,13 +78,13 @@ export function createSyncProtocol(
   async function pullPages(): Promise<ApiFailure | null> {
     let isCurrent = false;
     while (!isCurrent) {
-      const since = store.state.getState().snapshot.metadata.cursor;
-      const result = await pullChanges(client, since);
+      const request = store.createPageRequest();
+      const result = await pullChanges(client, request.since);
       if (result.isOk) {
-        const page = { ...result.value, since, entries: decodeChanges(result.value.changes) };
+        const page = { ...request, ...result.value, entries: decodeChanges(result.value.changes) };
         isCurrent = await store.applyPage(page, acknowledgedVersions);
-      } else if (result.error.code === 'cursor_unknown' && since !== null) {
-        await store.requeueCache(since);
+      } else if (result.error.code === 'cursor_unknown' && request.since !== null) {
+        await store.requeueCache(request.since);
         acknowledgedVersions.clear();
       } else {
         return result.error;
