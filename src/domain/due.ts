@@ -129,6 +129,11 @@ export function getJobDue(job: MaintenanceJob, lastDone: LastDone, context: DueC
   };
 }
 
+/** Returns the nearer limit while it lies ahead and counts from a point that the rider trusts. */
+export function findCountdownLimit(due: JobDue): DueLimit | null {
+  return due.status === 'overdue' || due.isUnsure ? null : due.nearerLimit;
+}
+
 /** Orders the most urgent job first. Equally urgent jobs keep the order of their schedule. */
 export function compareJobDues(first: JobDue, second: JobDue): number {
   return (

@@ -1,7 +1,7 @@
 import type { StorageSession } from '@/types/records';
 
 import { addCalendarDays, type CalendarDate, countDaysBetween } from './dates';
-import type { JobDue } from './due';
+import { findCountdownLimit, type JobDue } from './due';
 import type { MeterLimit } from './dueLimits';
 import { type BikeMeters, type Meter, METER_FIELDS, type MeterRecord, toTotal } from './odometer';
 import { findOpenSession, getSessionDates } from './storageStatus';
@@ -103,7 +103,7 @@ export function forecastDueDate(
   rates: UsageRates,
   today: CalendarDate,
 ): CalendarDate | null {
-  if (due.status === 'overdue' || due.isUnsure) return null;
+  if (findCountdownLimit(due) === null) return null;
   const dayCount = Math.min(
     countDaysToLimit(due.distance, rates.distance),
     countDaysToLimit(due.hours, rates.hours),

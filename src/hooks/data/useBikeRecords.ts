@@ -2,7 +2,7 @@ import type { BikeEntityName, RecordOf } from '@/types/records';
 
 import { useAccountState } from './useAccountState';
 
-const NO_RECORDS: readonly never[] = [];
+export const NO_RECORDS: readonly never[] = [];
 
 /** One bike's records of `entity`, in creation order. */
 export function useBikeRecords<Entity extends BikeEntityName>(
