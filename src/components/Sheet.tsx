@@ -1,7 +1,25 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+type SheetModalProps = PropsWithChildren<Pick<SheetPanelProps, 'title' | 'onClose'>>;
+
+/** The modal of a sheet with several steps, each of which renders its own SheetPanel. */
+export function SheetModal({ title, onClose, children }: SheetModalProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
 
 /**
  * A modal sheet, open while it is rendered. iOS cannot present two sibling modals, so a second
@@ -9,15 +27,8 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
  */
 export function Sheet(props: SheetPanelProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <SheetModal title={props.title} onClose={props.onClose}>
       <SheetPanel {...props} />
-    </Modal>
+    </SheetModal>
   );
 }
