@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -55,6 +55,7 @@ interface ScrollContentProps {
   children: ReactNode;
   width?: ContentWidth;
   bottomInset?: number;
+  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 /** A scrolling column with the screen's gutter and gaps, also for the content of a tab. */
@@ -62,11 +63,13 @@ export function ScrollContent({
   children,
   width = 'narrow',
   bottomInset = 0,
+  refreshControl,
 }: ScrollContentProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
       tabIndex={0}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[
@@ -84,7 +87,7 @@ export function ScrollContent({
 export function Footer({
   children,
   width = 'narrow',
-}: Omit<ScrollContentProps, 'bottomInset'>): ReactElement {
+}: Pick<ScrollContentProps, 'children' | 'width'>): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (

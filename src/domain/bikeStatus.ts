@@ -8,8 +8,8 @@ import type {
   StorageSession,
 } from '@/types/records';
 
-import type { CalendarDate } from './dates';
-import { type BikeDue, getBikeDue } from './due';
+import { type CalendarDate, countDaysBetween } from './dates';
+import { type BikeDue, getBikeDue, type JobDue } from './due';
 import { getStorageStatus, type StorageStatus } from './storageStatus';
 
 export interface BikeStatusInputs {
@@ -32,4 +32,17 @@ export function getBikeStatus(inputs: BikeStatusInputs): BikeStatus {
   const due = getBikeDue(inputs, preferences, today);
   const storage = getStorageStatus({ ...inputs, meters: due.meters }, preferences, today);
   return { bike, ...due, ...storage };
+}
+
+/** Returns the bike whose odometer check-in has been due the longest. */
+export function findOdometerCheckIn(statuses: readonly BikeStatus[]): BikeStatus | undefined {
+  return statuses
+    .filter(({ nextCheckIn }) => nextCheckIn.kind === 'odometer' && nextCheckIn.isDue)
+    .sort((first, second) =>
+      countDaysBetween(second.nextCheckIn.dueDate, first.nextCheckIn.dueDate),
+    )[0];
+}
+
+export function findJobDue(status: BikeDue, jobId: string | undefined): JobDue | undefined {
+  return [...status.activeJobs, ...status.inactiveJobs].find((due) => due.job.id === jobId);
 }

@@ -129,6 +129,11 @@ export function getJobDue(job: MaintenanceJob, lastDone: LastDone, context: DueC
   };
 }
 
+/** Deactivated jobs and completed one-time jobs are not on the Due list. */
+export function isListed(due: JobDue): boolean {
+  return due.job.active && !due.isCompleted;
+}
+
 /** Returns the nearer limit while it lies ahead and counts from a point that the rider trusts. */
 export function findCountdownLimit(due: JobDue): DueLimit | null {
   return due.status === 'overdue' || due.isUnsure ? null : due.nearerLimit;
@@ -160,8 +165,8 @@ export function getBikeDue(
   const jobDues = findLastDone(jobs, logs, meters).map(({ job, lastDone }) =>
     getJobDue(job, lastDone, context),
   );
-  const activeJobs = jobDues.filter((due) => due.job.active && !due.isCompleted);
-  const inactiveJobs = jobDues.filter((due) => !due.job.active || due.isCompleted);
+  const activeJobs = jobDues.filter(isListed);
+  const inactiveJobs = jobDues.filter((due) => !isListed(due));
   activeJobs.sort(compareJobDues);
   return { meters, activeJobs, inactiveJobs, counts: countStatuses(activeJobs) };
 }

@@ -2,7 +2,10 @@ import { addCalendarDays, addCalendarMonths, type CalendarDate, countDaysBetween
 import type { Meter } from './odometer';
 import { roundDistance } from './units';
 
-export type DueStatus = 'overdue' | 'due_soon' | 'ok';
+/** Worst first. */
+export const DUE_STATUSES = ['overdue', 'due_soon', 'ok'] as const;
+
+export type DueStatus = (typeof DUE_STATUSES)[number];
 
 interface LimitState {
   status: DueStatus;

@@ -7,7 +7,7 @@ import { getTrackedMeters, type Meter, METER_FIELDS } from '@/domain/odometer';
 import { toDisplayDistance } from '@/domain/units';
 import type { Bike, MaintenanceJob } from '@/types/records';
 
-import type { Formatters } from './formatters';
+import type { DateStyle, Formatters } from './formatters';
 
 export type JobTextBike = Pick<Bike, 'unit' | 'displayUnit' | 'meterType'>;
 
@@ -38,6 +38,8 @@ export interface JobText {
   formatStatus(due: JobDue): string;
   /** "Every 6,000 mi or 12 months" or "Once, after 600 mi" */
   formatIntervals(job: JobIntervals & { isRecurring: boolean }): string;
+  /** "4,000 mi · Jul 12, 2026", or '' for an empty point. */
+  formatPoint(point: ServicePoint): string;
   /** "Next at 15,700 mi or Jun 2028", or '' for a job without limits. */
   formatNextDue(due: JobDue): string;
   /** "Last done at 4,000 mi, Jul 2026", or '' for an empty point. */
@@ -122,13 +124,20 @@ export function createJobText(
     return t(job.isRecurring ? 'jobs.every' : 'jobs.once', { amount });
   }
 
-  function listPointParts(point: ServicePoint): { parts: string[]; hasMeterValue: boolean } {
+  function listPointParts(
+    point: ServicePoint,
+    dateStyle: DateStyle = 'monthYear',
+  ): { parts: string[]; hasMeterValue: boolean } {
     const values = meters.flatMap((meter) => {
       const value = point[meter];
       return value === null ? [] : [formatMeterValue(meter, value)];
     });
-    const dates = point.date === null ? [] : [formatDate(point.date, 'monthYear')];
+    const dates = point.date === null ? [] : [formatDate(point.date, dateStyle)];
     return { parts: [...values, ...dates], hasMeterValue: values.length > 0 };
+  }
+
+  function formatPoint(point: ServicePoint): string {
+    return listPointParts(point, 'full').parts.join(' · ');
   }
 
   function formatNextDue({ distance, hours, time }: JobDue): string {
@@ -166,6 +175,7 @@ export function createJobText(
     formatRemainder,
     formatStatus,
     formatIntervals,
+    formatPoint,
     formatNextDue,
     formatLastDone,
     formatForecast,

@@ -1,10 +1,71 @@
+import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/EmptyState';
+import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldLayout';
+import { NumberField } from '@/components/form/NumberField';
+import { TripResults } from '@/components/jobs/TripResults';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { getBikeName, tracksDistance, tracksHours } from '@/domain/bikes';
+import { planTrip } from '@/domain/trip';
+import { useBikeStatus } from '@/hooks/bikes/useBikeStatus';
+import { useToday } from '@/hooks/common/useToday';
+import { useRecord } from '@/hooks/data/useRecord';
+import { useTripForm } from '@/hooks/jobs/useTripForm';
 import type { RootScreenProps } from '@/types/navigation';
+import type { Bike } from '@/types/records';
 
-// NOT_IMPLEMENTED
-export function TripPlannerScreen(_props: RootScreenProps<'TripPlanner'>): ReactElement {
-  return <Screen header={<ScreenHeader title="TripPlanner" />}>{null}</Screen>;
+function TripPlanner({ bike }: { bike: Bike }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { activeJobs } = useBikeStatus(bike);
+  const { form, trip } = useTripForm(bike);
+  return (
+    <Screen header={<ScreenHeader title={t('jobs.trip.title')} subtitle={getBikeName(bike)} />}>
+      <FormikProvider value={form}>
+        <FieldRow>
+          {tracksDistance(bike) && (
+            <NumberField
+              name="distance"
+              label={t('jobs.trip.distance')}
+              unit={t(`common.unitSymbol.${bike.displayUnit}`)}
+            />
+          )}
+          {tracksHours(bike) && (
+            <NumberField
+              name="hours"
+              label={t('jobs.trip.hours')}
+              unit={t('common.unitSymbol.hours')}
+              hasDecimals
+            />
+          )}
+          <DateField
+            name="returnDate"
+            label={t('jobs.trip.returnDate')}
+            minDate={today}
+            isOptional
+          />
+        </FieldRow>
+      </FormikProvider>
+      {trip ? (
+        <TripResults bike={bike} plan={planTrip(activeJobs, trip)} />
+      ) : (
+        <EmptyState
+          isCompact
+          icon="map"
+          title={t('jobs.trip.emptyTitle')}
+          message={t('jobs.trip.emptyMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TripPlannerScreen({ route }: RootScreenProps<'TripPlanner'>): ReactElement {
+  const bike = useRecord('bikes', route.params.bikeId);
+  return bike ? <TripPlanner bike={bike} /> : <MissingRecordScreen />;
 }
