@@ -49,3 +49,16 @@ export function filterPlaces(
       .slice(0, MAXIMUM_RECENT_COUNT),
   };
 }
+
+export interface Place extends Pick<ServiceLog, 'shopId' | 'shopName' | 'placeText'> {
+  /** The shop is created in the same save as the log. */
+  isNewShop: boolean;
+}
+
+export function toTypedPlace(placeText: string): Place {
+  return { shopId: null, shopName: '', placeText, isNewShop: false };
+}
+
+export function toShopPlace(shop: Pick<Shop, 'id' | 'name'>, isNewShop = false): Place {
+  return { shopId: shop.id, shopName: shop.name, placeText: '', isNewShop };
+}

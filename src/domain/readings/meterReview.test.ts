@@ -9,10 +9,11 @@ import { buildBikeMeters } from '../odometer';
 import { withMeterValue } from './corrections';
 import { findNextIssue } from './meterIssues';
 import { listChanges, UNSAVED_TIMESTAMPS } from './meterRecords';
-import { applyAnswer, startReview } from './meterReview';
+import { applyAnswer, createReadingBeforeEntry, startReview } from './meterReview';
+import { withReplacement } from './replacement';
 
 const TODAY = '2026-06-12';
-const context = { createId: () => 'replacement-id', now: new Date('2026-06-12T12:00:00Z') };
+const NOW = new Date('2026-06-12T12:00:00Z');
 const reading = buildOdometerReading({ odometer: 9600, engineHours: 40 });
 
 function reviewLog(values, records = {}) {
@@ -65,14 +66,14 @@ describe('a lower value', () => {
     const review = reviewLog({ odometer: 9500 });
     const [higher] = findNextIssue(review).higherEntries;
     const entry = withMeterValue(higher.entry, 'distance', higher.maximumValue);
-    const actual = applyAnswer(review, { kind: 'correct', entry }, context);
+    const actual = applyAnswer(review, { kind: 'correct', entry }, NOW);
     expect(findNextIssue(actual)).toBeNull();
     expect(getDistance(actual)).toMatchObject({ total: 9500, offset: 0 });
   });
 
   it('is settled by deleting the higher record', () => {
     const answer = { kind: 'delete', entryId: reading.id };
-    const actual = applyAnswer(reviewLog({ odometer: 9500 }), answer, context);
+    const actual = applyAnswer(reviewLog({ odometer: 9500 }), answer, NOW);
     expect(findNextIssue(actual)).toBeNull();
     expect(listChanges(actual.before, actual.after)).toContainEqual({
       entity: 'odometerReadings',
@@ -83,7 +84,12 @@ describe('a lower value', () => {
 
 describe('a replacement', () => {
   const replacement = { meter: 'distance', date: TODAY, finalValue: 9650, initialValue: 0 };
-  const replace = (review) => applyAnswer(review, { kind: 'replace', replacement }, context);
+
+  function replace(review) {
+    const emptyReading = createReadingBeforeEntry(review, 'replacement-id');
+    const answer = { kind: 'replace', reading: withReplacement(emptyReading, replacement) };
+    return applyAnswer(review, answer, NOW);
+  }
 
   it('continues the total from the final value of the old meter', () => {
     const actual = replace(reviewLog({ odometer: 120 }));
@@ -128,7 +134,7 @@ describe('a jump', () => {
   it('is asked about once', () => {
     const review = reviewLog({ odometer: 20_000 });
     const answer = { kind: 'accept', issueId: findNextIssue(review).id };
-    expect(findNextIssue(applyAnswer(review, answer, context))).toBeNull();
+    expect(findNextIssue(applyAnswer(review, answer, NOW))).toBeNull();
   });
 
   it('is not raised by lowering an accepted value', () => {
@@ -152,7 +158,7 @@ describe('during storage', () => {
 
   it('going back on the road closes every open period', () => {
     const review = reviewLog({ odometer: 9700 }, { sessions });
-    const actual = applyAnswer(review, { kind: 'endStorage' }, context);
+    const actual = applyAnswer(review, { kind: 'endStorage' }, NOW);
     expect(findNextIssue(actual)).toBeNull();
     expect(actual.after.sessions.map(({ endedAt }) => endedAt)).toEqual([
       '2026-06-12T12:00:00.000Z',

@@ -1,20 +1,17 @@
+import type { OdometerReading } from '@/types/records';
+
 import type { CalendarDate } from '../dates';
 import { deleteEntry, putEntry } from './corrections';
 import type { MeterReview } from './meterIssues';
 import type { MeterEntry, MeterRecords } from './meterRecords';
-import { createReading, type Replacement, withReplacement } from './replacement';
+import { createReading } from './replacement';
 
 export type MeterAnswer =
   | { kind: 'accept'; issueId: string }
-  | { kind: 'replace'; replacement: Replacement }
+  | { kind: 'replace'; reading: OdometerReading }
   | { kind: 'correct'; entry: MeterEntry }
   | { kind: 'delete'; entryId: string }
   | { kind: 'endStorage' };
-
-export interface AnswerContext {
-  createId: () => string;
-  now: Date;
-}
 
 export function startReview(
   records: MeterRecords,
@@ -24,14 +21,15 @@ export function startReview(
   return { before: records, after: putEntry(records, entry), entry, today, acceptedIssueIds: [] };
 }
 
-/** The replacement precedes the entry, also when both have the same date. */
-function addReplacement(review: MeterReview, replacement: Replacement, id: string): MeterRecords {
-  const { after, entry } = review;
-  const reading = {
-    ...withReplacement(createReading(id, after.bike.id, replacement.date), replacement),
-    createdAt: entry.record.createdAt,
-  };
-  return { ...after, readings: [reading, ...after.readings] };
+/** Returns an empty reading that precedes the entry, also when both have the same date. */
+export function createReadingBeforeEntry({ entry }: MeterReview, id: string): OdometerReading {
+  const { bikeId, date, createdAt } = entry.record;
+  return { ...createReading(id, bikeId, date), createdAt };
+}
+
+/** The store stamps new records in order, so the replacement goes before the entry. */
+function addReplacement(records: MeterRecords, reading: OdometerReading): MeterRecords {
+  return { ...records, readings: [reading, ...records.readings] };
 }
 
 function endStorage(records: MeterRecords, now: Date): MeterRecords {
@@ -41,16 +39,12 @@ function endStorage(records: MeterRecords, now: Date): MeterRecords {
   return { ...records, sessions };
 }
 
-export function applyAnswer(
-  review: MeterReview,
-  answer: MeterAnswer,
-  { createId, now }: AnswerContext,
-): MeterReview {
+export function applyAnswer(review: MeterReview, answer: MeterAnswer, now: Date): MeterReview {
   switch (answer.kind) {
     case 'accept':
       return { ...review, acceptedIssueIds: [...review.acceptedIssueIds, answer.issueId] };
     case 'replace':
-      return { ...review, after: addReplacement(review, answer.replacement, createId()) };
+      return { ...review, after: addReplacement(review.after, answer.reading) };
     case 'correct':
       return { ...review, after: putEntry(review.after, answer.entry) };
     case 'delete':

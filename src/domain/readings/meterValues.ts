@@ -1,6 +1,14 @@
+import type { Bike } from '@/types/records';
+
 import { LIMITS } from '../limits';
-import type { Meter, MeterRecord } from '../odometer';
-import { type BikeUnits, toDisplayDistance, toStoredDistance } from '../units';
+import {
+  type BikeMeters,
+  getTrackedMeters,
+  type Meter,
+  METER_FIELDS,
+  type MeterRecord,
+} from '../odometer';
+import { type BikeUnits, convertDistance, toDisplayDistance, toStoredDistance } from '../units';
 
 export type MeterValues = Pick<MeterRecord, 'odometer' | 'engineHours'>;
 
@@ -29,5 +37,38 @@ export function toStoredValue(
 /** Returns the highest value that the rider can type, which is also valid once it is stored. */
 export function getMaximumDisplayValue(meter: Meter, bike: BikeUnits): number {
   if (meter === 'hours') return LIMITS.engineHours;
-  return Math.min(LIMITS.odometer, toDisplayDistance(LIMITS.odometer, bike));
+  const storageLimit = convertDistance(LIMITS.odometer, bike.unit, bike.displayUnit);
+  return Math.min(LIMITS.odometer, Math.floor(storageLimit));
+}
+
+/** Returns what the meters that `bike` tracks show now. */
+export function getCurrentValues(bike: Bike, meters: BikeMeters): MeterValues {
+  const values: MeterValues = { odometer: null, engineHours: null };
+  for (const meter of getTrackedMeters(bike)) {
+    values[METER_FIELDS[meter].value] = meters[meter].dashValue;
+  }
+  return values;
+}
+
+/**
+ * Converts the values of a form that opened with `initialValues`. A meter that `bike` does not
+ * track has no field, and keeps its initial value.
+ */
+export function toStoredValues(
+  bike: Bike,
+  typedValues: MeterValues,
+  initialValues: MeterValues,
+): MeterValues {
+  const values = { odometer: initialValues.odometer, engineHours: initialValues.engineHours };
+  for (const meter of getTrackedMeters(bike)) {
+    const field = METER_FIELDS[meter].value;
+    const typedValue = typedValues[field];
+    values[field] =
+      typedValue === null ? null : toStoredValue(meter, typedValue, bike, initialValues[field]);
+  }
+  return values;
+}
+
+export function hasTrackedValue(bike: Bike, values: MeterValues): boolean {
+  return getTrackedMeters(bike).some((meter) => values[METER_FIELDS[meter].value] !== null);
 }

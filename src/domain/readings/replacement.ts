@@ -10,7 +10,7 @@ import {
   type TimelinePosition,
 } from '../odometer';
 import { roundDistance } from '../units';
-import { type MeterRecords, UNSAVED_TIMESTAMPS } from './meterRecords';
+import { type MeterRecords, UNSAVED_TIMESTAMPS, withEntry } from './meterRecords';
 import { METERS } from './meterValues';
 
 export interface Replacement {
@@ -63,4 +63,14 @@ export function findDashValueBefore(
 ): number | null {
   const isEarlier = (record: MeterRecord) => comparePositions(record, position) < 0;
   return buildMeterTimeline(meter, readings.filter(isEarlier), logs.filter(isEarlier)).dashValue;
+}
+
+/** Returns the bike's total on `meter` once `reading` is saved. */
+export function getTotalWithReading(
+  records: MeterRecords,
+  reading: OdometerReading,
+  meter: Meter,
+): number | null {
+  const { readings, logs } = withEntry(records, { entity: 'odometerReadings', record: reading });
+  return buildMeterTimeline(meter, readings, logs).total;
 }

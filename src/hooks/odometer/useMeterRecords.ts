@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
-import { type BikeMeters, buildBikeMeters } from '@/domain/odometer';
+import type { BikeMeters } from '@/domain/odometer';
 import type { MeterRecords } from '@/domain/readings/meterRecords';
+import { useBikeStatus } from '@/hooks/bikes/useBikeStatus';
 import { useBikeRecords } from '@/hooks/data/useBikeRecords';
 import type { Bike } from '@/types/records';
 
@@ -14,6 +15,6 @@ export function useMeterRecords(bike: Bike): { records: MeterRecords; meters: Bi
     () => ({ bike, readings, logs, jobs, sessions }),
     [bike, readings, logs, jobs, sessions],
   );
-  const meters = useMemo(() => buildBikeMeters(readings, logs), [readings, logs]);
+  const { meters } = useBikeStatus(bike);
   return { records, meters };
 }

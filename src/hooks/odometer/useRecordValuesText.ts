@@ -9,14 +9,13 @@ import {
   toTotal,
 } from '@/domain/odometer';
 import { useBikeRecords } from '@/hooks/data/useBikeRecords';
+import { useJobText } from '@/hooks/jobs/useJobText';
 import type { Bike } from '@/types/records';
-
-import { useMeterText } from './useMeterText';
 
 /** Returns what the dash showed at `record`, per meter, with the total where the two differ. */
 export function useRecordValuesText(bike: Bike, record: MeterRecord): string[] {
   const { t } = useTranslation();
-  const { formatValue } = useMeterText(bike);
+  const { formatMeterValue } = useJobText(bike);
   const readings = useBikeRecords('odometerReadings', bike.id);
   // Totals depend only on the replacements, which are readings.
   const meters = useMemo(() => buildBikeMeters(readings, []), [readings]);
@@ -24,8 +23,8 @@ export function useRecordValuesText(bike: Bike, record: MeterRecord): string[] {
   return getTrackedMeters(bike).flatMap((meter) => {
     const dashValue = record[METER_FIELDS[meter].value];
     if (dashValue === null) return [];
-    const value = formatValue(meter, dashValue);
-    const total = formatValue(meter, toTotal(meters[meter], dashValue, record));
+    const value = formatMeterValue(meter, dashValue);
+    const total = formatMeterValue(meter, toTotal(meters[meter], dashValue, record));
     return value === total ? value : t('odometer.valueWithTotal', { value, total });
   });
 }

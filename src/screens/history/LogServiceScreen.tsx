@@ -1,10 +1,149 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldLayout';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MoneyField } from '@/components/form/MoneyField';
+import { SwitchField } from '@/components/form/SwitchField';
+import { TextField } from '@/components/form/TextField';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { PlaceField } from '@/components/logging/PlaceField';
+import { VisitJobsField } from '@/components/logging/VisitJobsField';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
+import { MeterField } from '@/components/odometer/MeterField';
+import { MeterPrompt } from '@/components/odometer/MeterPrompt';
+import { SheetModal } from '@/components/Sheet';
+import { Column } from '@/components/Stack';
+import { getBikeName } from '@/domain/bikes';
+import { getTrackedMeters } from '@/domain/odometer';
+import { useConfirm } from '@/hooks/common/useConfirm';
+import { useGoBack } from '@/hooks/common/useGoBack';
+import { useToast } from '@/hooks/common/useToast';
+import { useToday } from '@/hooks/common/useToday';
+import { useRecord } from '@/hooks/data/useRecord';
+import { type LogFormOptions, useLogForm } from '@/hooks/logging/useLogForm';
+import { useDeleteEntry } from '@/hooks/odometer/useDeleteEntry';
+import { useMeterRecords } from '@/hooks/odometer/useMeterRecords';
 import type { RootScreenProps } from '@/types/navigation';
 
-// NOT_IMPLEMENTED
-export function LogServiceScreen(_props: RootScreenProps<'LogService'>): ReactElement {
-  return <Screen header={<ScreenHeader title="LogService" />}>{null}</Screen>;
+export function LogServiceScreen({ route }: RootScreenProps<'LogService'>): ReactElement {
+  const { bikeId, logId, jobId, repairId, appointmentId } = route.params;
+  const bike = useRecord('bikes', bikeId);
+  const log = useRecord('serviceLogs', logId);
+  const repair = useRecord('repairItems', repairId);
+  const appointment = useRecord('appointmentRequests', appointmentId);
+  const isSourceMissing =
+    (logId && !log) || (repairId && !repair) || (appointmentId && !appointment);
+  if (!bike || isSourceMissing) return <MissingRecordScreen />;
+  return (
+    <LogServiceForm
+      key={JSON.stringify(route.params)}
+      bike={bike}
+      log={log}
+      jobId={jobId}
+      repair={repair}
+      appointment={appointment}
+    />
+  );
+}
+
+function LogServiceForm(options: LogFormOptions) {
+  const { bike, log } = options;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const today = useToday();
+  const confirm = useConfirm();
+  const { showSuccess } = useToast();
+  const deleteEntry = useDeleteEntry(useMeterRecords(bike).records);
+  const { form, visitJobs, question, handleDateChange } = useLogForm(options, () => {
+    if (log) goBack();
+    else
+      navigation.dispatch(StackActions.popTo('BikeDetail', { bikeId: bike.id }, { merge: true }));
+    showSuccess(t('history.form.saved'));
+  });
+  const { date, privateNotes } = form.values;
+  const title = t(log ? 'history.form.editTitle' : 'history.logService');
+
+  async function deleteAfterConfirmation(logId: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('history.form.deleteTitle'),
+      message: t('history.form.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    form.allowExit();
+    goBack();
+    await deleteEntry(logId, t('history.form.deleted'));
+  }
+
+  const deleteButton = log && (
+    <IconButton
+      icon="delete-outline"
+      label={t('history.form.delete')}
+      onPress={() => void deleteAfterConfirmation(log.id)}
+    />
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={getBikeName(bike)}
+      actions={deleteButton}
+      submitLabel={t('history.form.save')}
+    >
+      <FieldRow>
+        <DateField
+          name="date"
+          label={t('history.form.date')}
+          maxDate={today}
+          onChange={handleDateChange}
+        />
+        {getTrackedMeters(bike).map((meter) => (
+          <MeterField
+            key={meter}
+            bike={bike}
+            meter={meter}
+            placeholder={date === today ? undefined : t('common.optional')}
+          />
+        ))}
+      </FieldRow>
+      {visitJobs.length > 0 && <VisitJobsField bike={bike} visitJobs={visitJobs} />}
+      <TextField
+        name="title"
+        label={t(visitJobs.length > 0 ? 'history.form.otherWork' : 'history.form.onlyWork')}
+        placeholder={t('history.form.otherWorkExample')}
+      />
+      <FieldRow>
+        <MoneyField name="cost" label={t('history.form.cost')} placeholder={t('common.optional')} />
+        <PlaceField />
+      </FieldRow>
+      <Column gap="xs">
+        <TextField
+          multiline
+          name="notes"
+          label={t('history.form.notes')}
+          placeholder={t('history.form.notesExample')}
+        />
+        <SwitchField
+          name="privateNotes"
+          title={t('history.form.privateNotes')}
+          subtitle={t(
+            privateNotes ? 'history.form.privateNotesOn' : 'history.form.privateNotesOff',
+          )}
+          leading={<Icon name={privateNotes ? 'lock' : 'lock-open'} size={22} />}
+        />
+      </Column>
+      {question && (
+        <SheetModal title={title} onClose={question.onCancel}>
+          <MeterPrompt question={question} />
+        </SheetModal>
+      )}
+    </FormScreen>
+  );
 }

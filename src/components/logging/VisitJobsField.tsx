@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { extendVisibleIds, type VisitJob } from '@/domain/logging/visitJobs';
+import { useFormField } from '@/hooks/forms/useFormField';
+import type { Bike } from '@/types/records';
+
+import { VisitJobRow } from './VisitJobRow';
+
+interface VisitJobsFieldProps {
+  bike: Bike;
+  visitJobs: readonly VisitJob[];
+}
+
+/** The checklist of the form's `jobIds`. */
+export function VisitJobsField({ bike, visitJobs }: VisitJobsFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { value: jobIds, setValue: setJobIds } = useFormField<string[]>('jobIds');
+  const [shownIds, setShownIds] = useState<readonly string[]>([]);
+  const visibleIds = extendVisibleIds(shownIds, visitJobs, false);
+  if (visibleIds.length > shownIds.length) setShownIds(visibleIds);
+
+  const visibleJobs = visibleIds.flatMap(
+    (id) => visitJobs.find(({ due }) => due.job.id === id) ?? [],
+  );
+  const hiddenCount = visitJobs.length - visibleJobs.length;
+
+  function setIsChecked(jobId: string, isChecked: boolean): void {
+    setJobIds(isChecked ? [...jobIds, jobId] : jobIds.filter((id) => id !== jobId));
+  }
+
+  return (
+    <Section title={t('history.form.jobs')}>
+      <CardList>
+        {visibleJobs.map((visitJob) => (
+          <VisitJobRow
+            key={visitJob.due.job.id}
+            {...visitJob}
+            bike={bike}
+            onChange={(isChecked) => setIsChecked(visitJob.due.job.id, isChecked)}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <ListRow
+            title={t('history.form.showMore', { count: hiddenCount })}
+            titleTone="primary"
+            leading={<Icon name="expand-more" tone="primary" />}
+            trailing={null}
+            onPress={() => setShownIds(extendVisibleIds(visibleIds, visitJobs, true))}
+          />
+        )}
+      </CardList>
+    </Section>
+  );
+}
