@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '@/hooks/data/useSyncStatus';
@@ -11,12 +11,21 @@ import { ScreenHeader } from './ScreenHeader';
 import { Skeleton } from './Skeleton';
 import { FirstSyncFailure } from './sync/FirstSyncFailure';
 
+/** A screen that deletes its own record closes within this time, and must not show the message. */
+const MESSAGE_DELAY_MS = 400;
+
 /** Replaces a screen whose record is not on this device: not yet synced, or deleted. */
 export function MissingRecordScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasCompletedFirstSync, hasFailed, isOffline } = useSyncStatus();
   const header = <ScreenHeader title={t('common.appName')} />;
+  const [isMessageDue, setIsMessageDue] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsMessageDue(true), MESSAGE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (!hasCompletedFirstSync) {
     return (
@@ -25,6 +34,7 @@ export function MissingRecordScreen(): ReactElement {
       </Screen>
     );
   }
+  if (!isMessageDue) return <Screen header={null}>{null}</Screen>;
   return (
     <Screen header={header}>
       <EmptyState

@@ -31,7 +31,7 @@ export type RootStackParamList = {
   };
   UpdateOdometer: { bikeId: string };
   OdometerReadings: { bikeId: string };
-  RepairEditor: { bikeId: string; repairId?: string };
+  RepairEditor: { bikeId: string; repairId?: string; status?: 'done' };
   StorageChecklist: { bikeId: string; kind: 'storage' | 'road' };
   ShareExport: { bikeId: string };
   ServiceBook: { bikeId: string };

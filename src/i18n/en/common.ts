@@ -18,6 +18,7 @@ export const common = {
   optional: 'Optional',
   choose: 'Choose',
   noMatches: 'Nothing matches that.',
+  openUrlFailure: 'No app on this device can open that.',
   currency: 'Currency',
   currencyValue: 'Currency: {{currency}}',
   fieldValue: '{{label}}: {{value}}',
