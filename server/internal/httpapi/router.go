@@ -7,8 +7,9 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"tappet/server/internal/api"
 	"tappet/server/internal/apperror"
@@ -53,7 +54,6 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 	router.NoRoute(writeErrors, server.serveWebApp)
 
 	operations := router.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBodySize)),
 		writeErrors,
 		recoverPanic,
 		forbidCaching,
@@ -61,7 +61,18 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 		limitBody,
 	)
 	api.RegisterHandlersWithOptions(operations, server, api.GinServerOptions{ErrorHandler: abortWithParameterError})
-	return router, nil
+
+	// The web app's files are precompressed, so only JSON is compressed here.
+	compress, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{"application/json"}),
+		gzhttp.MinSize(minCompressedBodySize),
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return compress(router), nil
 }
 
 func (s *Server) serveWebApp(c *gin.Context) {
