@@ -24,6 +24,11 @@ const (
 	migrationLockAttempts = 300
 )
 
+func init() {
+	// DB.Scan logs through a recorder that ignores ParameterizedQueries.
+	logger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) { return sql, nil }
+}
+
 // Open connects to databaseURL with a bounded pool and applies the pending migrations.
 func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	db, err := Connect(ctx, databaseURL)
@@ -41,7 +46,7 @@ func Connect(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
-		Logger: logger.NewSlogLogger(slog.Default(), logger.Config{
+		Logger: logger.New(slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn), logger.Config{
 			LogLevel:                  logger.Warn,
 			SlowThreshold:             slowQueryThreshold,
 			IgnoreRecordNotFoundError: true,

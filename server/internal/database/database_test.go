@@ -36,8 +36,10 @@ func TestLoggedSQLHoldsNoValue(t *testing.T) {
 	defer slog.SetDefault(slog.Default())
 	slog.SetDefault(slog.New(slog.NewTextHandler(&logs, nil)))
 	db := testdb.OpenIsolated(t)
+	const query = "SELECT missing_column FROM users WHERE email = ?"
 
-	require.Error(t, db.Exec("SELECT missing_column FROM users WHERE email = ?", "rider@example.com").Error)
+	require.Error(t, db.Exec(query, "rider@example.com").Error)
+	require.Error(t, db.Raw(query, "rider@example.com").Scan(new(string)).Error)
 
 	require.Contains(t, logs.String(), "missing_column")
 	require.NotContains(t, logs.String(), "rider@example.com")
