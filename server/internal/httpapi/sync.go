@@ -32,9 +32,9 @@ func (s *Server) PullChanges(c *gin.Context, _ api.PullChangesParams) {
 		abortWithError(c, err)
 		return
 	}
-	// c.Data would set Content-Length, and the gzip middleware then mislabels a short body as compressed.
 	c.Header("Content-Type", "application/json; charset=utf-8")
-	_, _ = c.Writer.Write(page.EncodeJSON(s.GetCurrentTime()))
+	// A write fails only when the device has disconnected.
+	_ = page.WriteJSON(c.Writer, s.GetCurrentTime())
 }
 
 // OpenLiveUpdates serves a WebSocket until it closes.

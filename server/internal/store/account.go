@@ -16,9 +16,10 @@ import (
 // retainedChangeCount bounds sync_commits. A device that is further behind pulls from the start.
 const retainedChangeCount = 200_000
 
+// The subquery hides the array's length, which would make PostgreSQL plan every execution anew.
 const selectChangesSQL = `
 	SELECT id, user_id, entity, updated_at, is_deleted, CASE WHEN id = ANY(?) THEN payload ELSE '' END
-	FROM sync_changes WHERE id = ANY(?)`
+	FROM sync_changes WHERE id = ANY((SELECT ?::uuid[])::uuid[])`
 
 // If another account inserted the same id concurrently, the CASE gives NULL and the statement fails.
 const writeChangesSQL = `

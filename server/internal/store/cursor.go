@@ -18,23 +18,21 @@ var errCursorUnknown = apperror.New(api.ErrorCodeCursorUnknown, "since is not in
 type cursor struct {
 	changeNumber int64
 	commitNumber int64
-	commitToken  uuid.UUID
+	commitToken  string
 }
 
-// parseCursor returns the zero cursor for an empty text.
+// parseCursor returns the position before the first change for an empty text.
 func parseCursor(text string) (cursor, error) {
 	var parsed cursor
 	if text == "" {
-		return parsed, nil
+		return cursor{commitToken: uuid.Nil.String()}, nil
 	}
-	var token string
-	_, err := fmt.Sscanf(text, cursorFormat, &parsed.changeNumber, &parsed.commitNumber, &token)
-	if err != nil || parsed.changeNumber < 1 || parsed.changeNumber > parsed.commitNumber {
-		return parsed, errCursorUnknown
+	_, err := fmt.Sscanf(text, cursorFormat, &parsed.changeNumber, &parsed.commitNumber, &parsed.commitToken)
+	token, tokenErr := uuid.Parse(parsed.commitToken)
+	if err != nil || tokenErr != nil || parsed.changeNumber < 1 || parsed.changeNumber > parsed.commitNumber {
+		return cursor{}, errCursorUnknown
 	}
-	if parsed.commitToken, err = uuid.Parse(token); err != nil {
-		return parsed, errCursorUnknown
-	}
+	parsed.commitToken = token.String()
 	return parsed, nil
 }
 

@@ -1,6 +1,7 @@
 package store_test
 
 import (
+	"bytes"
 	"encoding/json"
 	"net/http"
 	"slices"
@@ -62,8 +63,10 @@ func checkPush(t *testing.T, db *gorm.DB, body []byte) {
 	}
 	page, err := store.Pull(t.Context(), db, userID, "")
 	require.NoError(t, err)
+	var encoded bytes.Buffer
+	require.NoError(t, page.WriteJSON(&encoded, now))
 	var pulled testsync.Page
-	require.NoError(t, json.Unmarshal(page.EncodeJSON(now), &pulled))
+	require.NoError(t, json.Unmarshal(encoded.Bytes(), &pulled))
 	for _, result := range response.Results {
 		if result.Status != rejected {
 			require.Contains(t, pulled.Changes.GetIDs(), result.ID)

@@ -1,9 +1,12 @@
 package store
 
 import (
+	"bufio"
 	"context"
-	"database/sql"
 	"fmt"
+	"io"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,43 +15,31 @@ import (
 	"tappet/server/internal/model"
 )
 
-// maxPageSize bounds the memory of a pull, in bytes. It exceeds the size of any one record.
-const maxPageSize = 4 << 20
+const (
+	// maxPageSize ends a page of large records early, in bytes, to bound the memory of a pull.
+	maxPageSize     = 4 << 20
+	writeBufferSize = 16 << 10
+)
 
-// envelopeSize is enough for all of a response except its records, in bytes.
-const envelopeSize = 512
-
-// One statement reads the commit and the page from one snapshot. It returns one row per section,
-// one row with a NULL section for an empty page, and no row for an unknown cursor.
+// One statement reads the latest commit and the page from one snapshot. The commit is the first
+// row, and is absent if the cursor is unknown.
 var selectPageSQL = fmt.Sprintf(`
-	WITH latest_commit AS (
-		SELECT change_number, token FROM sync_commits
+	SELECT change_number, section, payload FROM ((
+		SELECT 0::bigint AS position, change_number, '' AS section, token::text AS payload FROM sync_commits
 		WHERE user_id = @userID AND (@isFirstPull OR EXISTS (
 			SELECT FROM sync_commits WHERE user_id = @userID AND change_number = @commitNumber AND token = @commitToken
 		))
 		ORDER BY change_number DESC LIMIT 1
-	), page AS (
-		SELECT CASE WHEN is_deleted THEN '%s' ELSE entity END AS section, change_number, payload,
-			sum(octet_length(payload)) OVER (ORDER BY change_number ROWS UNBOUNDED PRECEDING) AS size
-		FROM sync_changes WHERE user_id = @userID AND change_number > @changeNumber
-		ORDER BY change_number LIMIT %d
-	)
-	SELECT latest_commit.change_number, token, section, last_number, payloads
-	FROM latest_commit LEFT JOIN (
-		SELECT section, max(change_number) AS last_number, string_agg(payload, ',') AS payloads
-		FROM page WHERE size <= %d GROUP BY section
-	) AS sections ON true`, deletionsSection, MaxChangeCount, maxPageSize)
+	) UNION ALL (
+		SELECT change_number, change_number, CASE WHEN is_deleted THEN '%s' ELSE entity END, payload FROM sync_changes
+		WHERE user_id = @userID AND change_number > @changeNumber
+		ORDER BY 1 LIMIT %d
+	)) AS page ORDER BY position`, deletionsSection, MaxChangeCount)
 
 // Page is the result of a pull.
 type Page struct {
-	sections []section
-	cursor   cursor
-}
-
-// section is one array of the Changes schema, as stored payloads separated by commas.
-type section struct {
-	name     string
-	payloads string
+	payloadsBySection map[string][]string
+	cursor            cursor
 }
 
 // Pull reads the changes after the cursor since, or from the start if since is empty.
@@ -58,7 +49,7 @@ func Pull(ctx context.Context, db *gorm.DB, userID uuid.UUID, since string) (Pag
 		return Page{}, err
 	}
 	rows, err := db.WithContext(ctx).Raw(selectPageSQL, map[string]any{
-		"userID": userID, "isFirstPull": since == "", "changeNumber": previous.changeNumber,
+		"userID": userID.String(), "isFirstPull": since == "", "changeNumber": previous.changeNumber,
 		"commitNumber": previous.commitNumber, "commitToken": previous.commitToken,
 	}).Rows()
 	if err != nil {
@@ -66,16 +57,18 @@ func Pull(ctx context.Context, db *gorm.DB, userID uuid.UUID, since string) (Pag
 	}
 	defer func() { _ = rows.Close() }()
 
-	page := Page{cursor: cursor{changeNumber: previous.changeNumber}}
-	for rows.Next() {
-		var name, payloads sql.NullString
-		var lastNumber sql.NullInt64
-		if err := rows.Scan(&page.cursor.commitNumber, &page.cursor.commitToken, &name, &lastNumber, &payloads); err != nil {
+	page := Page{payloadsBySection: map[string][]string{}, cursor: cursor{changeNumber: previous.changeNumber}}
+	var number int64
+	var section, payload string
+	for size := 0; size < maxPageSize && rows.Next(); size += len(payload) {
+		if err := rows.Scan(&number, &section, &payload); err != nil {
 			return Page{}, err
 		}
-		if name.Valid {
-			page.sections = append(page.sections, section{name: name.String, payloads: payloads.String})
-			page.cursor.changeNumber = max(page.cursor.changeNumber, lastNumber.Int64)
+		if section == "" {
+			page.cursor.commitNumber, page.cursor.commitToken = number, payload
+		} else {
+			page.cursor.changeNumber = number
+			page.payloadsBySection[section] = append(page.payloadsBySection[section], payload)
 		}
 	}
 	if err := rows.Err(); err != nil {
@@ -87,21 +80,28 @@ func Pull(ctx context.Context, db *gorm.DB, userID uuid.UUID, since string) (Pag
 	return page, nil
 }
 
-// EncodeJSON returns the PullResponse schema. It concatenates the stored payloads, so no record
-// is decoded.
-func (p Page) EncodeJSON(now time.Time) []byte {
-	size := envelopeSize
-	for _, section := range p.sections {
-		size += len(section.payloads)
-	}
-	body := append(make([]byte, 0, size), `{"changes":{`...)
-	for index, section := range p.sections {
-		if index > 0 {
-			body = append(body, ',')
+// WriteJSON writes the PullResponse schema. It concatenates the stored payloads, so no record is
+// decoded.
+func (p Page) WriteJSON(output io.Writer, now time.Time) error {
+	// A bufio.Writer keeps its first error for Flush.
+	writer := bufio.NewWriterSize(output, writeBufferSize)
+	_, _ = writer.WriteString(`{"changes":{`)
+	for sectionIndex, section := range slices.Sorted(maps.Keys(p.payloadsBySection)) {
+		_, _ = fmt.Fprintf(writer, "%s%q:[", getSeparator(sectionIndex), section)
+		for index, payload := range p.payloadsBySection[section] {
+			_, _ = writer.WriteString(getSeparator(index))
+			_, _ = writer.WriteString(payload)
 		}
-		body = fmt.Appendf(body, "%q:[", section.name)
-		body = append(append(body, section.payloads...), ']')
+		_ = writer.WriteByte(']')
 	}
 	hasMore := p.cursor.changeNumber < p.cursor.commitNumber
-	return fmt.Appendf(body, `},"cursor":%q,"hasMore":%t,"serverTime":%q}`, p.cursor, hasMore, model.NewTimestamp(now))
+	_, _ = fmt.Fprintf(writer, `},"cursor":%q,"hasMore":%t,"serverTime":%q}`, p.cursor, hasMore, model.NewTimestamp(now))
+	return writer.Flush()
+}
+
+func getSeparator(index int) string {
+	if index == 0 {
+		return ""
+	}
+	return ","
 }
