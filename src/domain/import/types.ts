@@ -93,7 +93,7 @@ export type CellProblemCode =
 
 export interface CellProblem {
   code: CellProblemCode;
-  /** Null when the problem concerns the whole row. */
+  /** Null when the file has no column for the field. */
   columnIndex: number | null;
   value: string;
   limit?: number;

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import type { MeterDrop, MeterPoint } from '@/domain/import/findMeterDrops';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import { useMeterText } from '@/hooks/odometer/useMeterText';
+import type { Bike } from '@/types/records';
+
+export function useMeterDropText(bike: Bike): (drop: MeterDrop) => string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { formatValue } = useMeterText(bike);
+
+  return ({ meter, earlier, later }) => {
+    const describePoint = ({ value, date, rowNumber }: MeterPoint) => {
+      const values = { value: formatValue(meter, value), date: formatDate(date) };
+      return rowNumber === null
+        ? t('importing.meterDrops.storedPoint', values)
+        : t('importing.meterDrops.rowPoint', { ...values, rowNumber });
+    };
+    return t('importing.meterDrops.change', {
+      earlier: describePoint(earlier),
+      later: describePoint(later),
+    });
+  };
+}
