@@ -1,15 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DEFAULT_BUILD } from '@/domain/schedules/generalChecklist';
-import { planSchedule } from '@/domain/schedules/planSchedule';
-import type { ScheduleStart } from '@/domain/schedules/startJobs';
+import { DEFAULT_BUILD } from '@/domain/schedule/generalChecklist';
+import { planSchedule } from '@/domain/schedule/planSchedule';
+import type { ScheduleStart } from '@/domain/schedule/startJobs';
 import type {
   BikeBuild,
-  BikeMeters,
+  MeterSetup,
   ScheduleTemplate,
   ScheduleTexts,
-} from '@/domain/schedules/types';
+} from '@/domain/schedule/types';
 
 const DIRECTORY = path.join(__dirname, '../server/internal/catalog/schedules');
 
@@ -31,7 +31,7 @@ const TEXTS: ScheduleTexts = {
 };
 
 /** Plans a schedule file, or the general checklist for null. The bike defaults to miles. */
-export function planFile(fileName: string | null, bike: Partial<BikeMeters & BikeBuild> = {}) {
+export function planFile(fileName: string | null, bike: Partial<MeterSetup & BikeBuild> = {}) {
   const template = fileName === null ? null : TEMPLATES_BY_FILE[fileName];
   if (template === undefined) throw new Error(`No schedule file is named ${fileName}`);
   return planSchedule(

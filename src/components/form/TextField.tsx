@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Input, type InputProps } from '@/components/Input';
@@ -7,17 +7,25 @@ import { useFormField } from '@/hooks/forms/useFormField';
 
 import { FieldLayout } from './FieldLayout';
 
-export interface TextFieldProps extends Omit<InputProps, 'value' | 'isInvalid' | 'ref'> {
+export interface TextFieldProps extends Omit<InputProps, 'value' | 'isInvalid'> {
   name: string;
   hint?: string;
 }
 
-export function TextField({ name, hint, onChangeText, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  ref,
+  name,
+  hint,
+  onChangeText,
+  ...props
+}: TextFieldProps): ReactElement {
   const { value, setValue, error } = useFormField<string>(name);
   const { errors, submitCount, isSubmitting } = useFormikContext();
   const inputRef = useRef<TextInput>(null);
   const handledSubmitCountRef = useRef(submitCount);
   const hasFirstError = Object.keys(errors)[0] === name;
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   // Focusing the first invalid field after a submit also scrolls it into view.
   useEffect(() => {

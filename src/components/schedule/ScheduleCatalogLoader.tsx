@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useCatalogRefresh } from '@/hooks/schedule/useCatalogRefresh';
 
-// NOT_IMPLEMENTED
-export function ScheduleCatalogLoader(): ReactElement | null {
+/** Keeps the schedule catalog on the device, so that adding a bike works offline. */
+export function ScheduleCatalogLoader(): null {
+  useCatalogRefresh();
   return null;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import type { RootScreenProps } from '@/types/navigation';
+import { NewBikeFormStep } from '@/components/bikes/NewBikeFormStep';
+import { NewBikeReviewStep } from '@/components/bikes/NewBikeReviewStep';
+import { useAddBikeFlow } from '@/hooks/bikes/useAddBikeFlow';
 
-// NOT_IMPLEMENTED
-export function AddBikeScreen(_props: RootScreenProps<'AddBike'>): ReactElement {
-  return <Screen header={<ScreenHeader title="AddBike" />}>{null}</Screen>;
+export function AddBikeScreen(): ReactElement {
+  const { review, ...bikeForm } = useAddBikeFlow();
+  return review ? <NewBikeReviewStep {...review} /> : <NewBikeFormStep {...bikeForm} />;
 }

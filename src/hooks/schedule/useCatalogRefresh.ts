@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useApiClient } from '@/hooks/data/useApiClient';
 import { useSyncStatus } from '@/hooks/data/useSyncStatus';
-import { scheduleCatalog } from '@/services/schedules/scheduleCatalog';
+import { scheduleCatalog } from '@/services/schedule/scheduleCatalog';
 
 /** Refreshes the catalog once per start. After a failure, each completed sync tries again. */
 export function useCatalogRefresh(): void {

@@ -10,7 +10,7 @@ export type Intervals = Pick<MaintenanceJob, 'distanceInterval' | 'monthInterval
 export type BikeBuild = Pick<Bike, 'finalDrive' | 'coolingType' | 'engineType'>;
 
 /** What selects the figures of a schedule. */
-export type BikeMeters = Pick<Bike, 'unit' | 'meterType'>;
+export type MeterSetup = Pick<Bike, 'unit' | 'meterType'>;
 
 /** A job of a schedule in one bike's unit, before it has a starting point. */
 export interface PlannedJob extends Intervals {

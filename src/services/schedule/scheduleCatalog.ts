@@ -6,7 +6,7 @@ import { deviceStorage } from '../storage/deviceStorage';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { parseJson } from '../storage/parseJson';
 
-const STORAGE_KEY = 'tappet:v1:scheduleCatalog';
+const STORAGE_KEY = 'tappet.v1.scheduleCatalog';
 
 export interface CatalogState extends CatalogVersion {
   /** `missing` means that nothing is cached and the download failed. */

@@ -6,7 +6,7 @@ import {
   resolveIntervals,
 } from './intervals';
 import { getGroupTag } from './jobKinds';
-import type { BikeMeters, Intervals, PlannedJob, ScheduleTexts, TemplateJob } from './types';
+import type { MeterSetup, Intervals, PlannedJob, ScheduleTexts, TemplateJob } from './types';
 
 interface FirstOccurrence {
   job: TemplateJob;
@@ -50,7 +50,7 @@ function planFirstService(items: readonly FirstOccurrence[], texts: ScheduleText
 /** Returns the first service, other early first occurrences, and the jobs that occur only once. */
 export function planOneTimeJobs(
   jobs: readonly TemplateJob[],
-  bike: BikeMeters,
+  bike: MeterSetup,
   texts: ScheduleTexts,
 ): PlannedJob[] {
   const occurrences = jobs

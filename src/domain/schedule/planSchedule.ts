@@ -7,14 +7,14 @@ import { getGroupTag, sortByKind } from './jobKinds';
 import { planOneTimeJobs } from './oneTimeJobs';
 import type {
   BikeBuild,
-  BikeMeters,
+  MeterSetup,
   PlannedJob,
   ScheduleTemplate,
   ScheduleTexts,
   TemplateJob,
 } from './types';
 
-function planRecurringJobs(jobs: readonly TemplateJob[], bike: BikeMeters): PlannedJob[] {
+function planRecurringJobs(jobs: readonly TemplateJob[], bike: MeterSetup): PlannedJob[] {
   return jobs
     .map((job): PlannedJob => ({
       key: job.key,
@@ -30,7 +30,7 @@ function planRecurringJobs(jobs: readonly TemplateJob[], bike: BikeMeters): Plan
 /** Returns the jobs of `template` for the bike, or the general checklist's when it is null. */
 export function planSchedule(
   template: ScheduleTemplate | null,
-  bike: BikeMeters & BikeBuild,
+  bike: MeterSetup & BikeBuild,
   texts: ScheduleTexts,
 ): PlannedJob[] {
   if (template === null) {

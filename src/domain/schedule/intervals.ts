@@ -1,8 +1,9 @@
 import { tracksDistance, tracksHours } from '@/domain/bikes';
+import { getTrackedMeters, METER_FIELDS } from '@/domain/odometer';
 import { convertDistance } from '@/domain/units';
 import type { DistanceUnit } from '@/types/records';
 
-import type { BikeMeters, Intervals, ScheduleTemplate, TemplateJob } from './types';
+import type { MeterSetup, Intervals, ScheduleTemplate, TemplateJob } from './types';
 
 type Figures = Pick<
   TemplateJob,
@@ -21,7 +22,7 @@ function selectDistance(figures: Figures, unit: DistanceUnit): number | null {
 }
 
 /** Returns the intervals that the bike's meters and the calendar can measure. */
-export function resolveIntervals(figures: Figures, bike: BikeMeters): Intervals {
+export function resolveIntervals(figures: Figures, bike: MeterSetup): Intervals {
   const { intervalMonths, intervalHours = null } = figures;
   return {
     distanceInterval: tracksDistance(bike) ? selectDistance(figures, bike.unit) : null,
@@ -31,7 +32,7 @@ export function resolveIntervals(figures: Figures, bike: BikeMeters): Intervals 
 }
 
 /** Returns the job's first occurrence as intervals that count from new. */
-export function resolveFirstOccurrence(job: TemplateJob, bike: BikeMeters): Intervals {
+export function resolveFirstOccurrence(job: TemplateJob, bike: MeterSetup): Intervals {
   const figures = {
     intervalMiles: job.firstAtMiles,
     intervalKilometers: job.firstAtKilometers,
@@ -62,7 +63,18 @@ export function isHourBased(template: ScheduleTemplate): boolean {
 /** Whether the bike tracks the meter that the template's intervals count on. */
 export function fitsMeters(
   template: ScheduleTemplate,
-  bike: Pick<BikeMeters, 'meterType'>,
+  bike: Pick<MeterSetup, 'meterType'>,
 ): boolean {
   return isHourBased(template) ? tracksHours(bike) : tracksDistance(bike);
+}
+
+/** Counts the jobs that have no interval on the bike's meters or the calendar. */
+export function countUnmeasuredJobs(
+  jobs: readonly Intervals[],
+  bike: Pick<MeterSetup, 'meterType'>,
+): number {
+  const intervalNames = getTrackedMeters(bike).map((meter) => METER_FIELDS[meter].interval);
+  return jobs.filter(
+    (job) => job.monthInterval === null && intervalNames.every((name) => job[name] === null),
+  ).length;
 }

@@ -1,44 +1,63 @@
 import { type CalendarDate, toLocalDate } from '@/domain/dates';
+import type { MeterPoint } from '@/domain/lastDone';
+import { type BikeMeters, getTrackedMeters, type Meter } from '@/domain/odometer';
 import { roundDistance } from '@/domain/units';
+import type { Bike } from '@/types/records';
 
 import { getMeterInterval, pickIntervals } from './intervals';
 import type { JobDraft, PlannedJob } from './types';
 
 export type StartingPoint = 'today' | 'schedulePoints' | 'unknown';
 
-/** A meter's dash value, and its total across replacements. */
-export interface MeterValue {
-  dashValue: number;
-  total: number;
-}
-
 /** Where a bike stands when a schedule starts. A meter that it does not track is null. */
 export interface ScheduleStart {
   bikeId: string;
   modelYear: number;
   today: CalendarDate;
-  /** The date that one-time jobs count from, which precedes any meter replacement. */
+  /** The date that one-time jobs count their months from. */
   originDate: CalendarDate;
-  distance: MeterValue | null;
-  hours: MeterValue | null;
+  distance: MeterPoint | null;
+  hours: MeterPoint | null;
 }
 
 /** A job that has no id until it is saved. */
 export type ProposedJob = Omit<JobDraft, 'id' | 'key'> & { key: string };
+
+export function getScheduleStart(
+  bike: Pick<Bike, 'id' | 'year' | 'meterType' | 'purchaseDate'>,
+  meters: BikeMeters,
+  firstReadingDate: CalendarDate,
+  today: CalendarDate,
+): ScheduleStart {
+  function getMeterPoint(meter: Meter): MeterPoint | null {
+    const { dashValue, total } = meters[meter];
+    if (!getTrackedMeters(bike).includes(meter) || dashValue === null || total === null)
+      return null;
+    return { dashValue, total };
+  }
+  return {
+    bikeId: bike.id,
+    modelYear: bike.year,
+    today,
+    originDate: bike.purchaseDate ?? firstReadingDate,
+    distance: getMeterPoint('distance'),
+    hours: getMeterPoint('hours'),
+  };
+}
 
 export function isUsedBike({ distance, hours }: ScheduleStart): boolean {
   return (distance?.total ?? 0) > 0 || (hours?.total ?? 0) > 0;
 }
 
 /** Returns the dash value at the last multiple of `interval`. */
-export function getLastSchedulePoint(meter: MeterValue, interval: number): number {
+export function getLastSchedulePoint(meter: MeterPoint, interval: number): number {
   const lastPoint = Math.floor(meter.total / interval) * interval;
   return Math.max(0, roundDistance(meter.dashValue - meter.total + lastPoint));
 }
 
 function getBaseline(
   job: PlannedJob,
-  meter: MeterValue | null,
+  meter: MeterPoint | null,
   interval: number | null,
   startingPoint: StartingPoint,
 ): number | null {

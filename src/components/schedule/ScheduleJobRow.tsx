@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JobIcon } from '@/components/jobs/JobIcon';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import type { JobDraft } from '@/domain/schedule/types';
+import type { JobText, ServicePoint } from '@/i18n/jobText';
+
+interface ScheduleJobRowProps {
+  job: Omit<JobDraft, 'id'>;
+  lastDone: ServicePoint;
+  jobText: JobText;
+  onPress(): void;
+  onSwitch(isActive: boolean): void;
+}
+
+export function ScheduleJobRow({
+  job,
+  lastDone,
+  jobText,
+  onPress,
+  onSwitch,
+}: ScheduleJobRowProps): ReactElement {
+  const { t } = useTranslation();
+  const prompt = t(job.isLastDoneUnknown ? 'schedule.lastDone.unknown' : 'schedule.lastDone.add');
+  const lastDoneText = jobText.formatLastDone(lastDone) || (job.isRecurring ? prompt : '');
+  return (
+    <SwitchRow
+      leading={<JobIcon job={job} tone={job.active ? 'primary' : 'neutral'} />}
+      title={job.name}
+      titleTone={job.active ? undefined : 'neutral'}
+      subtitle={jobText.formatIntervals(job)}
+      isOn={job.active}
+      onChange={onSwitch}
+      onPress={onPress}
+    >
+      {lastDoneText !== '' && (
+        <Text variant="detailStrong" tone={job.active ? 'primary' : 'neutral'}>
+          {job.active ? lastDoneText : t('schedule.reset.deactivated')}
+        </Text>
+      )}
+    </SwitchRow>
+  );
+}
