@@ -17,7 +17,7 @@ export function MeterField({ bike, meter, ...props }: MeterFieldProps): ReactEle
   return (
     <NumberField
       name={METER_FIELDS[meter].value}
-      label={t(`jobs.meter.${meter}`)}
+      label={t(`odometer.${meter}.label`)}
       unit={t(`common.unitSymbol.${meter === 'hours' ? meter : bike.displayUnit}`)}
       hasDecimals={meter === 'hours'}
       {...props}

@@ -1,5 +1,6 @@
 export const odometer = {
   distance: {
+    label: 'Odometer',
     update: 'Update odometer',
     updated: 'Odometer updated',
     required: 'Enter what the odometer shows.',
@@ -11,6 +12,7 @@ export const odometer = {
     jumpTitle: "That's a long way",
   },
   hours: {
+    label: 'Engine hours',
     update: 'Update hours',
     updated: 'Hours updated',
     required: 'Enter what the hour meter shows.',
