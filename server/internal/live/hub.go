@@ -25,7 +25,10 @@ func (s subscription) signal() {
 type Hub struct {
 	db     *gorm.DB
 	logger *slog.Logger
-	closed chan struct{}
+	// listening is closed after the first LISTEN.
+	listening     chan struct{}
+	markListening func()
+	closed        chan struct{}
 
 	mutex          sync.Mutex
 	subscriptions  map[uuid.UUID]map[subscription]bool
@@ -35,8 +38,10 @@ type Hub struct {
 
 // NewHub returns a Hub that signals nothing until Start.
 func NewHub(db *gorm.DB, logger *slog.Logger) *Hub {
+	listening := make(chan struct{})
 	return &Hub{
 		db: db, logger: logger, closed: make(chan struct{}),
+		listening: listening, markListening: sync.OnceFunc(func() { close(listening) }),
 		subscriptions:  map[uuid.UUID]map[subscription]bool{},
 		unpublishedIDs: map[uuid.UUID]bool{},
 		hasUnpublished: make(subscription, 1),

@@ -52,6 +52,7 @@ func (h *Hub) receiveNotifications(ctx context.Context, connection *pgx.Conn) er
 	}
 	// PostgreSQL does not keep the notifications that were sent while no connection listened.
 	h.signalAllAccounts()
+	h.markListening()
 	for {
 		notification, err := connection.WaitForNotification(ctx)
 		if err != nil {

@@ -17,10 +17,7 @@ import (
 	"tappet/server/internal/testsync"
 )
 
-const (
-	testTimeout  = time.Minute
-	listenersSQL = " FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'"
-)
+const testTimeout = time.Minute
 
 func TestMain(m *testing.M) { os.Exit(testdb.Run(m)) }
 
@@ -34,13 +31,9 @@ func openSocket(t *testing.T, server *testserver.Server, token string) *websocke
 	return socket
 }
 
-// openReadySocket waits for the LISTEN connection first, whose start signals every socket.
+// openReadySocket connects to a new instance, which cannot receive the notification of the sign-up.
 func openReadySocket(t *testing.T, server *testserver.Server, token string) *websocket.Conn {
-	require.Eventually(t, func() bool {
-		var count int
-		return server.DB.Raw("SELECT count(*)"+listenersSQL).Row().Scan(&count) == nil && count > 0
-	}, testTimeout, 10*time.Millisecond)
-	socket := openSocket(t, server, token)
+	socket := openSocket(t, server.StartInstance(), token)
 	requireSignal(t, api.LiveSignalTypeReady, socket)
 	return socket
 }
@@ -67,7 +60,7 @@ func TestAPushSignalsADeviceOnAnotherInstance(t *testing.T) {
 	rider := server.SignUp()
 	socket := openReadySocket(t, server, rider.Token)
 
-	pushShop(rider.WithServer(server.StartInstance()))
+	pushShop(rider)
 
 	requireSignal(t, api.LiveSignalTypeChanged, socket)
 }
@@ -75,12 +68,15 @@ func TestAPushSignalsADeviceOnAnotherInstance(t *testing.T) {
 func TestAPushDoesNotSignalAnotherAccount(t *testing.T) {
 	server := testserver.Start(t)
 	rider, other := server.SignUp(), server.SignUp()
-	socket, otherSocket := openReadySocket(t, server, rider.Token), openReadySocket(t, server, other.Token)
+	instance := server.StartInstance()
+	socket, otherSocket := openSocket(t, instance, rider.Token), openSocket(t, instance, other.Token)
+	requireSignal(t, api.LiveSignalTypeReady, socket)
+	requireSignal(t, api.LiveSignalTypeReady, otherSocket)
 
 	pushShop(rider)
 
 	requireSignal(t, api.LiveSignalTypeChanged, socket)
-	server.Stop()
+	instance.Stop()
 	requireClose(t, websocket.CloseGoingAway, otherSocket)
 }
 
@@ -89,7 +85,9 @@ func TestSignalsResumeAfterTheListenConnectionIsKilled(t *testing.T) {
 	rider := server.SignUp()
 	socket := openReadySocket(t, server, rider.Token)
 
-	require.NoError(t, server.DB.Exec("SELECT pg_terminate_backend(pid)"+listenersSQL).Error)
+	require.NoError(t, server.DB.Exec(`
+		SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+		WHERE datname = current_database() AND query LIKE 'LISTEN%'`).Error)
 
 	requireSignal(t, api.LiveSignalTypeChanged, socket)
 	pushShop(rider)

@@ -62,6 +62,11 @@ func (h *Hub) sendSignals(ctx context.Context, socket *websocket.Conn, authentic
 	if err != nil {
 		return getCloseCode(err)
 	}
+	select {
+	case <-h.listening:
+	case <-time.After(authenticationTimeout):
+		return websocket.CloseTryAgainLater
+	}
 	changes := h.subscribe(userID)
 	defer h.unsubscribe(userID, changes)
 	disconnected := make(chan struct{})
