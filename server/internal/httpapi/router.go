@@ -66,7 +66,8 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 	compress, err := gzhttp.NewWrapper(
 		gzhttp.ContentTypes([]string{"application/json"}),
 		gzhttp.MinSize(minCompressedBodySize),
-		gzhttp.CompressionLevel(gzip.BestSpeed),
+		// A stateless compressor holds no tables while a response waits for a slow network.
+		gzhttp.CompressionLevel(gzip.StatelessCompression),
 		gzhttp.EnableZstd(false),
 	)
 	if err != nil {
