@@ -69,6 +69,9 @@ func run() (err error) {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
 	slog.Info("server started", "address", listener.Addr().String(), "web_directory", settings.WebDirectory)
+	if _, err := os.Stat(settings.WebDirectory); err != nil {
+		slog.Warn("WEB_DIRECTORY is missing, so the web app and share links answer 404", "error", err)
+	}
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return application.Serve(ctx, listener) })

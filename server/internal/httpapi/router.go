@@ -61,6 +61,8 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 		limitBody,
 	)
 	api.RegisterHandlersWithOptions(operations, server, api.GinServerOptions{ErrorHandler: abortWithParameterError})
+	// Uptime monitors send HEAD, which the web app would answer even without a database.
+	router.HEAD("/healthz", writeErrors, server.GetHealth)
 
 	// The web app's files are precompressed, so only JSON is compressed here.
 	compress, err := gzhttp.NewWrapper(

@@ -42,6 +42,7 @@ func TestHealthFollowsTheDatabase(t *testing.T) {
 	require.NoError(t, database.Close(server.DB))
 
 	server.NewStranger().Get("/healthz").RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+	server.NewStranger().Send(http.MethodHead, "/healthz", nil).RequireStatus(http.StatusServiceUnavailable)
 }
 
 func TestDatabaseFailureIsNeitherASessionFailureNorDisclosed(t *testing.T) {

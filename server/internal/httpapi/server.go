@@ -20,9 +20,6 @@ import (
 
 // Server implements api.ServerInterface. Its handlers are grouped by area, one file each.
 type Server struct {
-	// ServerInterface is nil. It supplies the operations that have no handler yet.
-	api.ServerInterface
-
 	Logger         *slog.Logger
 	DB             *gorm.DB
 	GetCurrentTime func() time.Time
