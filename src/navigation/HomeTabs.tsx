@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
@@ -51,13 +52,13 @@ export function HomeTabs(): ReactElement {
     ? {
         tabBarPosition: 'left',
         tabBarStyle: { minWidth: SIDEBAR_WIDTH },
-        tabBarLabelStyle: typography.bodyStrong,
+        tabBarLabelStyle: [styles.label, typography.bodyStrong],
         tabBarActiveBackgroundColor: colors.tones.primary.tint,
       }
     : {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarLabelStyle: typography.captionStrong,
+        tabBarLabelStyle: [styles.label, typography.captionStrong],
       };
   return (
     <>
@@ -92,3 +93,6 @@ export function HomeTabs(): ReactElement {
     </>
   );
 }
+
+// On the web, the navigator's own font stack differs from that of all other text.
+const styles = StyleSheet.create({ label: { fontFamily: 'System' } });
