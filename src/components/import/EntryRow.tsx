@@ -8,7 +8,7 @@ import { getLogPlace, getLogTitle, indexJobNames } from '@/domain/history/logTex
 import type { ImportEntry, ImportTarget } from '@/domain/import/types';
 import { getTrackedMeters, METER_FIELDS } from '@/domain/odometer';
 import { useFormatters } from '@/hooks/common/useFormatters';
-import { useMeterText } from '@/hooks/odometer/useMeterText';
+import { useJobText } from '@/hooks/jobs/useJobText';
 
 interface EntryRowProps {
   entry: ImportEntry;
@@ -20,7 +20,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, target, onPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { formatValue } = useMeterText(target.bike);
+  const { formatMeterValue } = useJobText(target.bike);
   const { entity, content, row } = entry;
 
   if (entity === 'repairItems') {
@@ -37,7 +37,7 @@ export function EntryRow({ entry, target, onPress }: EntryRowProps): ReactElemen
 
   const values = getTrackedMeters(target.bike).flatMap((meter) => {
     const value = content[METER_FIELDS[meter].value];
-    return value === null ? [] : formatValue(meter, value);
+    return value === null ? [] : formatMeterValue(meter, value);
   });
   const rowProps = { record: { id: String(row.rowNumber), date: content.date }, onPress };
 
