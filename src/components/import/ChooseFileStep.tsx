@@ -74,8 +74,8 @@ export function ChooseFileStep({ bike, onRead, onUndo }: ChooseFileStepProps): R
           />
           <ListRow
             leading={<IconTile name="apps" />}
-            title={OTHER_APPS.map((format) => t(`importing.format.${format}`)).join(', ')}
-            subtitle={t('importing.start.appsHint')}
+            title={t('importing.start.otherApps')}
+ subtitle={OTHER_APPS.map((format) => t(`importing.format.${format}`)).join(', ')}
           />
           <ListRow
             leading={<IconTile name="two-wheeler" />}

@@ -12,11 +12,11 @@ import type { Review } from './types';
 
 interface PlanWarningsProps {
   review: Review;
-  onShowAll(): void;
+  onReview(): void;
 }
 
 /** Shows the first problem of each kind. */
-export function PlanWarnings({ review, onShowAll }: PlanWarningsProps): ReactElement {
+export function PlanWarnings({ review, onReview }: PlanWarningsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { describeInvalidRow, getCountValues } = useImportText();
@@ -25,7 +25,7 @@ export function PlanWarnings({ review, onShowAll }: PlanWarningsProps): ReactEle
   const { entries, invalidRows, meterDrops } = review.plan;
   const [invalidRow] = invalidRows;
   const [drop] = meterDrops;
-  const showAllAction = { label: t('importing.preview.showAll'), onPress: onShowAll };
+  const reviewAction = { label: t('importing.preview.review'), onPress: onReview };
 
   return (
     <>
@@ -45,8 +45,8 @@ export function PlanWarnings({ review, onShowAll }: PlanWarningsProps): ReactEle
           icon="error-outline"
           tone="overdue"
           title={t('importing.invalidRows.title', getCountValues(invalidRows.length))}
-          message={`${describeInvalidRow(invalidRow, review.table.headers)}\n${t('importing.invalidRows.hint')}`}
-          action={invalidRows.length > 1 ? showAllAction : undefined}
+          message={describeInvalidRow(invalidRow, review.table.headers)}
+          action={invalidRows.length > 1 ? reviewAction : undefined}
         />
       )}
       {drop && (
@@ -54,8 +54,8 @@ export function PlanWarnings({ review, onShowAll }: PlanWarningsProps): ReactEle
           icon="trending-down"
           tone="due_soon"
           title={t(`importing.meterDrops.${drop.meter}`)}
-          message={`${describeDrop(drop)}\n${t('importing.meterDrops.hint')}`}
-          action={meterDrops.length > 1 ? showAllAction : undefined}
+          message={describeDrop(drop)}
+          action={reviewAction}
         />
       )}
     </>

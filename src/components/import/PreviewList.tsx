@@ -53,7 +53,7 @@ export function PreviewList({ review }: { review: Review }): ReactElement {
   ) : (
     <Column>
       <PlanSummary review={review} />
-      <PlanWarnings review={review} onShowAll={showIssues} />
+      <PlanWarnings review={review} onReview={showIssues} />
       <SettingsSection review={review} onEditColumns={editColumns} />
       <Column onLayout={({ nativeEvent }) => (tabOffsetRef.current = nativeEvent.layout.y)}>
         <TabStrip
@@ -63,6 +63,11 @@ export function PreviewList({ review }: { review: Review }): ReactElement {
           selectedIndex={TABS.indexOf(tab)}
           onSelect={(index) => setChosenTab(TABS[index] ?? null)}
         />
+        {tab === 'issues' && plan.invalidRows.length > 0 && (
+          <Text variant="detail" tone="neutral">
+            {t('importing.invalidRows.hint')}
+          </Text>
+        )}
       </Column>
     </Column>
   );

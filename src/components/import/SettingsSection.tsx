@@ -27,7 +27,8 @@ export function SettingsSection({ review, onEditColumns }: SettingsSectionProps)
   const { table, corrections, onCorrect } = review;
   const { settings } = review.plan;
   const choices = useSettingChoices(settings);
-  const columns = useMemo(() => listColumns(table), [table]);
+  // An app's export has internal columns that the rider would not recognize.
+  const columns = useMemo(() => (table.format === 'spreadsheet' ? listColumns(table) : []), [table]);
   const [openSheet, setOpenSheet] = useState<ChoiceName | 'currency' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 

@@ -83,6 +83,7 @@ export function createRowReader(
   return (row) => {
     const { rowNumber, cells } = row;
     const skipRow = (reason: SkipReason) => ({ rowNumber, reason, cells });
+    if (corrections.excludedRowNumbers?.includes(rowNumber)) return skipRow('excluded');
     // A stray quote can swallow the rows below it, so it is reported in any row of the table.
     if (row.skipReason && !row.hasBrokenQuotes) return skipRow(row.skipReason);
     const shapeProblem = findShapeProblem(row, columnCount);

@@ -28,6 +28,7 @@ export type FileProblem =
 
 export type SkipReason =
   | 'duplicate'
+  | 'excluded'
   | 'otherVehicle'
   | 'fuel'
   | 'notService'
@@ -65,6 +66,7 @@ export interface ImportCorrections {
   currency?: string;
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
+  excludedRowNumbers?: readonly number[];
   /** Job ids by `WorkItem.key`. */
   jobIdsByWork?: ReadonlyMap<string, readonly string[]>;
 }

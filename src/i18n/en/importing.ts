@@ -6,8 +6,8 @@ export const importing = {
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     sources: 'Works with',
-    privacy: 'The file is read on this device. Imported notes stay private.',
-    appsHint: "Use the app's CSV export",
+    privacy: 'Read on this device. Your notes stay private.',
+    otherApps: 'Other apps',
     spreadsheetHint: 'A row per service, saved as CSV',
     tappetHint: 'From Share & export, on any bike',
   },
@@ -84,7 +84,9 @@ export const importing = {
     total: 'Total cost',
     next: 'Next: confirm jobs',
     import: 'Import {{records}}',
-    showAll: 'See all',
+    review: 'Review',
+    restoreRow: 'Put back',
+    restoreRowLabel: 'Put back row {{rowNumber}}',
     tabs: { entries: 'Add {{amount}}', skipped: 'Skip {{amount}}', issues: 'Check {{amount}}' },
     empty: {
       entries: 'No rows will be added.',
@@ -151,6 +153,7 @@ export const importing = {
   },
   skipReason: {
     duplicate: 'Already in the history',
+    excluded: 'Left out by you',
     otherVehicle: 'Another vehicle',
     fuel: 'A fill-up',
     notService: 'Not a service',
@@ -163,7 +166,7 @@ export const importing = {
   invalidRows: {
     title_one: "{{amount}} row can't be read",
     title_other: "{{amount}} rows can't be read",
-    hint: 'Import the rest now. Fix the file and import it again, and nothing is added twice.',
+    hint: 'You can fix the file and import it again later. Nothing is added twice.',
     problem: 'Row {{rowNumber}}, {{column}}: {{reason}}',
     label: "Won't be added",
   },
@@ -186,8 +189,7 @@ export const importing = {
     change: 'From {{earlier}} to {{later}}.',
     rowPoint: '{{value}} on {{date}} (row {{rowNumber}})',
     storedPoint: '{{value}} on {{date}} (already saved)',
-    hint: 'A value that is too high makes jobs look overdue. Check the unit, or correct it after the import.',
-    label: 'Added as it is',
+    excludeRow: 'Leave out row {{rowNumber}}',
   },
   jobs: {
     title: 'Confirm the jobs',

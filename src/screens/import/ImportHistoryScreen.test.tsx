@@ -70,6 +70,16 @@ test('points out a falling odometer before saving', async () => {
   ).toBeOnTheScreen();
 });
 
+test('lets the rider leave out the row that makes the odometer fall', async () => {
+  const { app } = await openFile('Date,Odometer,Work\n2025-03-14,900,Wash\n2025-03-15,100,Tires');
+
+  await pressButton('Review');
+  await pressButton('Leave out row 2');
+  await pressButton('Import 1 record');
+
+  expect(await waitForServerRecords(app, 'serviceLogs', 1)).toMatchObject([{ title: 'Tires' }]);
+});
+
 test('refuses a file that is not UTF-8', async () => {
   await openFile(new Uint8Array(Buffer.from('Date,Work\n2025-03-14,Öl', 'latin1')));
 

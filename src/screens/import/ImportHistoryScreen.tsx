@@ -7,6 +7,7 @@ import { ReviewSteps } from '@/components/import/ReviewSteps';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import type { ImportCorrections, SourceTable } from '@/domain/import/types';
 import { useRecord } from '@/hooks/data/useRecord';
+import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { type ImportOutcome, useImportWriter } from '@/hooks/import/useImportWriter';
 import type { RootScreenProps } from '@/types/navigation';
@@ -37,8 +38,16 @@ function ImportFlow({ bike, onViewHistory }: ImportFlowProps): ReactElement {
   const [table, setTable] = useState<SourceTable | null>(null);
   const [corrections, setCorrections] = useState<ImportCorrections>({});
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
-  const hasUnsavedCorrections = !outcome && !progress && Object.keys(corrections).length > 0;
-  useDiscardGuard(hasUnsavedCorrections);
+  const confirmDiscard = useConfirmDiscard();
+  // The other corrections take one tap to repeat.
+  const hasManualWork = Boolean(corrections.mapping ?? corrections.jobIdsByWork);
+  useDiscardGuard(hasManualWork && !outcome && !progress);
+
+  async function closeFile(): Promise<void> {
+    if (hasManualWork && !(await confirmDiscard())) return;
+    setTable(null);
+    setCorrections({});
+  }
 
   if (progress) return <ProgressStep {...progress} />;
   if (!table) return <ChooseFileStep bike={bike} onRead={setTable} onUndo={undoImport} />;
@@ -62,10 +71,7 @@ function ImportFlow({ bike, onViewHistory }: ImportFlowProps): ReactElement {
       table={table}
       corrections={corrections}
       onCorrect={(changes) => setCorrections((previous) => ({ ...previous, ...changes }))}
-      onClose={() => {
-        setTable(null);
-        setCorrections({});
-      }}
+      onClose={closeFile}
       onImport={async (plan) => setOutcome(await saveImport(plan))}
     />
   );
