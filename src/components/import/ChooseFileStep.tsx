@@ -75,7 +75,7 @@ export function ChooseFileStep({ bike, onRead, onUndo }: ChooseFileStepProps): R
           <ListRow
             leading={<IconTile name="apps" />}
             title={t('importing.start.otherApps')}
- subtitle={OTHER_APPS.map((format) => t(`importing.format.${format}`)).join(', ')}
+            subtitle={OTHER_APPS.map((format) => t(`importing.format.${format}`)).join(', ')}
           />
           <ListRow
             leading={<IconTile name="two-wheeler" />}

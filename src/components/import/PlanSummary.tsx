@@ -29,7 +29,9 @@ export function PlanSummary({ review: { plan, table } }: { review: Review }): Re
   const { formatDate, formatMoney } = useFormatters();
   const { formatRecordCount } = useImportText();
   const { firstDate, lastDate, totals } = useMemo(() => summarizeEntries(plan.entries), [plan]);
-  const [first = '', last = ''] = [firstDate, lastDate].map((date) => date && formatDate(date, 'monthYear'));
+  const [first = '', last = ''] = [firstDate, lastDate].map(
+    (date) => date && formatDate(date, 'monthYear'),
+  );
   const isEmpty = plan.entries.length === 0;
   const isAllPresent =
     plan.invalidRows.length === 0 && plan.skippedRows.some(({ reason }) => reason === 'duplicate');

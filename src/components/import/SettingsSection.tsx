@@ -28,7 +28,10 @@ export function SettingsSection({ review, onEditColumns }: SettingsSectionProps)
   const { settings } = review.plan;
   const choices = useSettingChoices(settings);
   // An app's export has internal columns that the rider would not recognize.
-  const columns = useMemo(() => (table.format === 'spreadsheet' ? listColumns(table) : []), [table]);
+  const columns = useMemo(
+    () => (table.format === 'spreadsheet' ? listColumns(table) : []),
+    [table],
+  );
   const [openSheet, setOpenSheet] = useState<ChoiceName | 'currency' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 

@@ -19,9 +19,6 @@ const EDITABLE_FIELDS = [
 
 export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
-/** A spreadsheet has at most a few dozen columns. A longer row is a malformed one. */
-const MAX_COLUMN_COUNT = 100;
-
 export interface SourceColumn {
   columnIndex: number;
   /** The first value in the column. */
@@ -39,7 +36,7 @@ export function listEditableFields(bike: Bike): EditableField[] {
 export function listColumns(table: SourceTable): SourceColumn[] {
   const rows = table.rows.filter((row) => row.skipReason === undefined);
   const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
-  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, columnIndex) => {
+  return Array.from({ length: columnCount }, (_, columnIndex) => {
     const row = rows.find(({ cells }) => cells[columnIndex]);
     return { columnIndex, example: getCell(row?.cells ?? [], columnIndex) };
   }).filter(({ example }) => example !== '');

@@ -11,6 +11,9 @@ const SAMPLE_LENGTH = 4_000;
 /** Titles and headers do not count against the row limit. They are within this many rows. */
 export const MAX_PREAMBLE_ROW_COUNT = 100;
 
+/** The widest supported export has a few dozen columns. */
+const MAX_COLUMN_COUNT = 200;
+
 function decodeUtf8(bytes: Uint8Array): string | null {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -22,7 +25,9 @@ function decodeUtf8(bytes: Uint8Array): string | null {
 /** Papa Parse opens a quoted cell only when the quote directly follows the delimiter. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
-  const quotedCell = new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  // An unbounded repetition of the group overflows the stack on a file full of quotes.
+  const escapedQuotes = `(?:""[^"]*){0,${LIMITS.noteLength}}`;
+  const quotedCell = new RegExp(`(^|[\\n${delimiter}]) *("[^"]*${escapedQuotes}")`, 'g');
   return text.replace(quotedCell, '$1$2');
 }
 
@@ -67,5 +72,6 @@ export function readRows(bytes: Uint8Array): SourceRow[] | FileProblem {
   const maxRowCount = LIMITS.importRowCount + MAX_PREAMBLE_ROW_COUNT + 1;
   const rows = parseRows(text, chooseDelimiter(text), maxRowCount);
   if (rows.length === 0) return 'empty';
+  if (rows.some(({ cells }) => cells.length > MAX_COLUMN_COUNT)) return 'notServiceHistory';
   return rows.length === maxRowCount ? 'tooManyRows' : rows;
 }

@@ -26,6 +26,12 @@ it.each([
   ],
   ['Fuelly fill-ups', Buffer.from('car_name, odometer, fuelup_date\nA,1,2025-03-14'), 'fuelLog'],
   ['Fuelio fill-ups', Buffer.from('## Log\nData,Odo (km)\n2025-03-14,100'), 'fuelLog'],
+  [
+    'a file full of quotes',
+    Buffer.from(`a, ${'"'.repeat(LIMITS.importByteCount - 3)}`),
+    'notServiceHistory',
+  ],
+  ['a row of 1,000 cells', Buffer.from(HISTORY + 'a,'.repeat(1000)), 'notServiceHistory'],
   ['one row too many', buildRows(LIMITS.importRowCount + 1), 'tooManyRows'],
   ['far too many rows', buildRows(LIMITS.importRowCount * 2), 'tooManyRows'],
 ])('refuses %s', (_name, bytes, expected) => {

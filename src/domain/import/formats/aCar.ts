@@ -15,7 +15,7 @@ export function readACarTable(rows: readonly SourceRow[]): SourceTable | null {
     'servicerecords',
   ].map((keyword) => sections.find((section) => section.keyword === keyword));
   // A spreadsheet may be titled "Service Records" too, so that name alone is not enough.
-  if (!metadata && !events) return null;
+  if (!events && !(metadata && (services ?? fillUps))) return null;
   const { headers = [], rows: eventRows = [] } = events ?? services ?? {};
   const mapping = mapColumns(headers);
   return {

@@ -13,6 +13,7 @@ const JOBS = Object.entries({
   spark_plugs_replace: 'Spark plugs',
   brake_fluid: 'Brake fluid',
   rear_brake_fluid: 'Rear brake fluid',
+  general_service: 'General inspection',
   tires_inspect: 'Check tires',
 }).map(([key, name]) => buildJob({ id: key, key, name }));
 
@@ -28,6 +29,9 @@ it.each([
   ['Ölwechsel', ['engine_oil']],
   ['Oil and filter', ['engine_oil', 'oil_filter']],
   ['Changed oil & filter', ['engine_oil', 'oil_filter']],
+  ['Oil, filter', ['engine_oil', 'oil_filter']],
+  ['Oil/filter', ['engine_oil', 'oil_filter']],
+  ['Air and oil filter', ['air_filter_replace', 'oil_filter']],
   ['Fork oil', ['fork_oil']],
   ['Oil filter', ['oil_filter']],
   ['Clean and lube chain', ['chain_lube']],
@@ -58,6 +62,9 @@ it.each([
   ['New tires', ['tires_inspect'], 'New tires'],
   ['Oil change (Motul, 10W-40)', ['engine_oil'], 'Oil change (Motul, 10W-40)'],
   ['Front brake fluid', ['brake_fluid'], 'Front brake fluid'],
+  ['Fork seals and oil', ['fork_oil'], 'Fork seals'],
+  ['Oil change - Motul 7100', ['engine_oil'], 'Motul 7100'],
+  ['Annual service', ['general_service'], 'Annual service'],
   ['Oil, heated grips', ['engine_oil'], 'Heated grips'],
 ])('"%s" keeps in the title what its jobs do not say', async (description, jobIds, title) => {
   expect(await importWork(description)).toEqual({ jobIds, title });

@@ -1,6 +1,7 @@
 import type { MaintenanceJob } from '@/types/records';
 
 import { splitList } from '../../export/csvFormat';
+import { foldText } from '../../text';
 import { memoizeByText, toKeyword } from '../text';
 import type { ImportCorrections, WorkItem } from '../types';
 import type { WorkAction } from './vocabulary';
@@ -74,14 +75,6 @@ function matchPhrase(phrase: WorkPhrase, profiles: readonly JobProfile[]) {
   return { jobIds: jobs.map((job) => job.id), isRedundant };
 }
 
-/** In "Oil and filter", the filter is the oil filter. */
-function expandOilFilter(piece: string, index: number, pieces: readonly string[]): string {
-  const isOilFilter =
-    parseWorkPhrase(piece).subject === 'filter' &&
-    parseWorkPhrase(pieces[index - 1] ?? '').subject === 'engine oil';
-  return isOilFilter ? piece.replace(/filter/i, 'oil $&') : piece;
-}
-
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -103,6 +96,8 @@ export function createJobMatcher(
   const jobIdsByName = new Map(
     [...jobs, ...activeJobs].map((job) => [toWorkKey(job.name), job.id]),
   );
+  // Punctuation counts here, because "Oil, filter" is not the job "Oil filter".
+  const foldedNames = new Set(jobs.map((job) => foldText(job.name)));
 
   const matchPiece = memoizeByText((text): WorkItem => {
     const key = toWorkKey(text);
@@ -118,8 +113,8 @@ export function createJobMatcher(
 
   return {
     matchDescription: memoizeByText((description) => {
-      if (jobIdsByName.has(toWorkKey(description))) return [matchPiece(description)];
-      return splitWork(description).map(expandOilFilter).map(capitalizeText).map(matchPiece);
+      if (foldedNames.has(foldText(description))) return [matchPiece(description)];
+      return splitWork(description).map(capitalizeText).map(matchPiece);
     }),
     matchJobList: memoizeByText((cell) => splitList(cell).map(matchPiece)),
   };

@@ -22,7 +22,8 @@ export const ACTIONS_BY_WORD = indexWords<WorkAction>({
 export const FILLER_WORDS = new Set(['and', 'the', 'of', 'done', 'de', 'di']);
 
 /** Words that narrow a subject without changing the job, such as the grade of an oil. */
-export const DETAIL_WORD = /^(front|rear|both|full|semi|synthetic|mineral|dot|[a-z]|.*\d.*)$/;
+export const DETAIL_WORD =
+  /^(front|rear|both|full|semi|synthetic|mineral|dot|annual|yearly|major|minor|mile|mi|km|[a-z]|.*\d.*)$/;
 
 export const SPELLINGS = new Map([
   ['tyre', 'tire'],
