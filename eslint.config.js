@@ -55,6 +55,6 @@ module.exports = defineConfig([
   restrictImports(
     'src/domain/**',
     [...VIEW_DIRECTORIES, 'hooks', 'context', 'store', 'services'],
-    ['react', 'react-native*', 'expo*', 'axios'],
+    ['react', 'react-native*', 'expo', 'expo-*', 'axios'],
   ),
 ]);
