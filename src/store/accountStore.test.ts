@@ -135,6 +135,17 @@ describe('pulled pages', () => {
     expect(store.state.getState().pendingCount).toBe(1);
   });
 
+  test.each([
+    ['edit', { entity: 'bikes', record: bike }],
+    ['deletion', { entity: 'bikes', deletedId: bike.id }],
+  ])('an acknowledged %s stays queued when an older version is delivered', async (_, change) => {
+    const store = await openTestStore();
+    await store.saveChanges([change]);
+    const acknowledged = listQueuedEntries(store).map(getVersion);
+    await deliverEntries(store, toUpserts('bikes', bike), { acknowledged });
+    expect(store.state.getState().pendingCount).toBe(1);
+  });
+
   test('an edit made during a push stays queued', async () => {
     const store = await openTestStore();
     await store.saveChanges(toUpserts('bikes', bike));

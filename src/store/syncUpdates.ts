@@ -24,9 +24,15 @@ interface PageContext extends EditContext {
   receivedAt: Date;
 }
 
-/** Whether the cache already has `entry` or a later edit, as after another tab's pull. */
-function isCoveredBy(entry: Entry, cachedEntry: Entry | undefined): boolean {
-  if (entry.isDeleted || !cachedEntry) return false;
+/**
+ * Whether `cachedEntry` is the outcome of the acknowledged `entry`. An older version means that the
+ * server was restored after the push.
+ */
+function isOutcomeOf(entry: Entry, cachedEntry: Entry | undefined): boolean {
+  if (!cachedEntry) return false;
+  if (cachedEntry.isDeleted) return true;
+  // The server deactivates a job that a log lists, instead of deleting it.
+  if (entry.isDeleted) return cachedEntry.entity === 'jobs' && !cachedEntry.record.active;
   return cachedEntry.record.updatedAt >= entry.record.updatedAt;
 }
 
@@ -66,7 +72,7 @@ export function createPageUpdate(snapshot: Snapshot, page: Page, context: PageCo
       const updatedAt = getUpdatedAt(stamp, cachedEntry);
       queue.set(id, { entity: 'reminderPrefs', record: { ...record, updatedAt } });
     } else if (context.acknowledgedVersions.has(getVersion(entry))) {
-      if (cache.has(id) || isCoveredBy(entry, cachedEntry)) queue.set(id, null);
+      if (isOutcomeOf(entry, cachedEntry)) queue.set(id, null);
     }
   }
 
