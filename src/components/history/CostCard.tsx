@@ -16,6 +16,9 @@ import type { DistanceUnit } from '@/types/records';
 
 import { CostChart } from './CostChart';
 
+/** A smaller rate would round to almost nothing, so it is shown per 1,000 units. */
+const SMALLEST_RATE = 0.03;
+
 interface AmountProps {
   label: string;
   amount: string;
@@ -62,10 +65,12 @@ export const CostCard = memo(function CostCard({
 
   const formatAmount = (amount: string | number) =>
     formatMoney({ amount: String(amount), currency: summary.currency });
-  const describeRate = ({ meter, amount }: CostRate): AmountProps => ({
-    label: t(`history.costs.rate.${meter === 'hours' ? meter : displayUnit}`),
-    amount: formatAmount(amount),
-  });
+  function describeRate({ meter, amount }: CostRate): AmountProps {
+    const unit = meter === 'hours' ? meter : displayUnit;
+    return amount > 0 && amount < SMALLEST_RATE
+      ? { label: t(`history.costs.ratePerThousand.${unit}`), amount: formatAmount(amount * 1000) }
+      : { label: t(`history.costs.rate.${unit}`), amount: formatAmount(amount) };
+  }
   const [firstRate, ...otherRates] = summary.rates.map(describeRate);
 
   return (

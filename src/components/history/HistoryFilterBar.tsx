@@ -19,6 +19,7 @@ interface HistoryFilterBarProps {
   onChange(filter: HistoryFilter): void;
   loggedJobs: readonly LoggedJob[];
   matchingLogs: readonly ServiceLog[];
+  onImport(): void;
 }
 
 function ResultSummary({ logs }: { logs: readonly ServiceLog[] }) {
@@ -39,6 +40,7 @@ export function HistoryFilterBar({
   onChange,
   loggedJobs,
   matchingLogs,
+  onImport,
 }: HistoryFilterBarProps): ReactElement {
   const { t } = useTranslation();
   const [isJobListOpen, setIsJobListOpen] = useState(false);
@@ -63,6 +65,7 @@ export function HistoryFilterBar({
             onPress={() => setIsJobListOpen(true)}
           />
         )}
+        <IconButton icon="upload-file" tone="neutral" label={t('history.import')} onPress={onImport} />
       </Row>
       {isFilterActive(filter) && (
         <Row isWrapping>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -11,7 +10,6 @@ import { ScrollContent } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { isFilterActive, NO_FILTER } from '@/domain/history/search';
 import { useHistory } from '@/hooks/history/useHistory';
-import { spacing } from '@/theme/tokens';
 import type { Bike } from '@/types/records';
 
 import { CostCard } from './CostCard';
@@ -26,11 +24,7 @@ export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const { hasLogs, matchingLogs, loggedJobs, costSummaries } = useHistory(bike, filter);
   const openLogService = () => navigation.navigate('LogService', { bikeId: bike.id });
-  const importButton = {
-    icon: 'upload-file',
-    label: t('history.import'),
-    onPress: () => navigation.navigate('ImportHistory', { bikeId: bike.id }),
-  } as const;
+  const openImport = () => navigation.navigate('ImportHistory', { bikeId: bike.id });
   const costCard = <CostCard summaries={costSummaries} displayUnit={bike.displayUnit} />;
 
   if (!hasLogs) {
@@ -44,7 +38,7 @@ export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
           message={t('history.empty.message')}
         >
           <Button icon="add" label={t('history.logService')} onPress={openLogService} />
-          <Button variant="secondary" {...importButton} />
+          <Button variant="secondary" icon="upload-file" label={t('history.import')} onPress={openImport} />
         </EmptyState>
       </ScrollContent>
     );
@@ -59,13 +53,11 @@ export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
         onChange={setFilter}
         loggedJobs={loggedJobs}
         matchingLogs={matchingLogs}
+        onImport={openImport}
       />
     </Column>
   );
-  const footer =
-    matchingLogs.length > 0 ? (
-      <Button variant="text" isCompact {...importButton} style={styles.importButton} />
-    ) : (
+  const noResults = (
       <EmptyState
         isCompact
         icon="search-off"
@@ -87,11 +79,9 @@ export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
         records={matchingLogs}
         renderRow={(log) => <LogRow log={log} bike={bike} />}
         header={header}
-        footer={footer}
+        emptyState={noResults}
       />
       <FloatingButton label={t('history.logService')} onPress={openLogService} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ importButton: { alignSelf: 'center', marginTop: spacing.md } });

@@ -14,7 +14,7 @@ interface YearListProps<Item> {
   records: readonly Item[];
   renderRow(record: Item): ReactElement;
   header?: ReactElement;
-  footer?: ReactElement;
+  emptyState?: ReactElement;
 }
 
 /** A virtualized list with one card per year. It scrolls clear of a floating button. */
@@ -22,7 +22,7 @@ export function YearList<Item extends { id: string; date: CalendarDate }>({
   records,
   renderRow,
   header,
-  footer,
+  emptyState,
 }: YearListProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const sections = useMemo(
@@ -45,7 +45,7 @@ export function YearList<Item extends { id: string; date: CalendarDate }>({
         </CardListItem>
       )}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
       initialNumToRender={8}
       windowSize={5}

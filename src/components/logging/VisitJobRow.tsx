@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CheckRow } from '@/components/CheckRow';
 import { Icon } from '@/components/Icon';
@@ -12,6 +12,9 @@ import type { VisitJob } from '@/domain/logging/visitJobs';
 import { useJobText } from '@/hooks/jobs/useJobText';
 import { spacing } from '@/theme/tokens';
 import type { Bike } from '@/types/records';
+
+const LABEL_WIDTH = 104;
+const MINIMUM_WIDTH_FOR_LABEL = 360;
 
 interface VisitJobRowProps extends VisitJob {
   bike: Bike;
@@ -27,6 +30,7 @@ export function VisitJobRow({
 }: VisitJobRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatStatus, formatNextDue } = useJobText(bike);
+  const { width, fontScale } = useWindowDimensions();
   const { job } = due;
   const isChecked = nextDue !== null;
 
@@ -38,23 +42,26 @@ export function VisitJobRow({
 
   function renderLabel(): ReactElement | null {
     if (isSuggested) return <Pill icon="lightbulb" label={t('history.form.sameVisit')} />;
-    const isOverdue = !isChecked && job.active && due.status === 'overdue';
+    const isOverdue = job.active && due.status === 'overdue';
     return isOverdue ? <StatusPill status="overdue" /> : null;
   }
 
+  // A label appears when another job is checked. Its room is reserved, so that no row moves.
+  const canHaveLabel = !isChecked && (Boolean(job.groupTag) || due.status === 'overdue');
+  const isLabelBeside = width / fontScale >= MINIMUM_WIDTH_FOR_LABEL;
+  const labelSlot = canHaveLabel && (
+    <View style={isLabelBeside ? [styles.labelBeside, { minWidth: LABEL_WIDTH * fontScale }] : styles.labelInLine}>
+      {renderLabel()}
+    </View>
+  );
+
   return (
-    <CheckRow title={job.name} isChecked={isChecked} onChange={onChange}>
-      {/* A label takes no room from the title and adds no height, so it cannot move other rows. */}
+    <CheckRow title={job.name} isChecked={isChecked} onChange={onChange} trailing={isLabelBeside && labelSlot}>
       <Row>
-        <Text
-          variant="detail"
-          tone="neutral"
-          numberOfLines={isChecked ? undefined : 1}
-          style={styles.text}
-        >
+        <Text variant="detail" tone="neutral" numberOfLines={canHaveLabel && !isLabelBeside ? 1 : undefined} style={styles.text}>
           {describeJob()}
         </Text>
-        <View style={styles.label}>{renderLabel()}</View>
+        {!isLabelBeside && labelSlot}
       </Row>
       {isChecked && job.note !== '' && (
         <Row gap="xs" style={styles.note}>
@@ -70,6 +77,7 @@ export function VisitJobRow({
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  label: { marginTop: -2, marginBottom: -6 },
+  labelBeside: { alignItems: 'flex-end' },
+  labelInLine: { marginTop: -2, marginBottom: -6 },
   note: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

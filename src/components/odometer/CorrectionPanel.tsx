@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { Button } from '@/components/Button';
+import { FormPanel } from '@/components/form/FormPanel';
 import { Text } from '@/components/Text';
 import type { Meter } from '@/domain/odometer';
 import { withMeterValue } from '@/domain/readings/corrections';
@@ -14,7 +15,6 @@ import { useJobText } from '@/hooks/jobs/useJobText';
 import { useMeterFields } from '@/hooks/odometer/useMeterFields';
 import type { Bike } from '@/types/records';
 
-import { FormPanel } from './FormPanel';
 import { MeterField } from './MeterField';
 
 interface CorrectionPanelProps extends HigherEntry {

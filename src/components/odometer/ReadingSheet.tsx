@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldLayout';
+import { FormPanel } from '@/components/form/FormPanel';
 import { SheetModal } from '@/components/Sheet';
 import { getTrackedMeters } from '@/domain/odometer';
 import type { MeterRecords } from '@/domain/readings/meterRecords';
 import { useToast } from '@/hooks/common/useToast';
 import { useToday } from '@/hooks/common/useToday';
-import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
+import { useGuardedClose } from '@/hooks/forms/useGuardedClose';
 import { useReadingForm } from '@/hooks/odometer/useReadingForm';
 import type { OdometerReading } from '@/types/records';
 
-import { FormPanel } from './FormPanel';
 import { MeterField } from './MeterField';
 import { MeterPrompt } from './MeterPrompt';
 
@@ -35,16 +35,12 @@ export function ReadingSheet({
   const { t } = useTranslation();
   const today = useToday();
   const { showSuccess } = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const { form, question } = useReadingForm(records, reading, () => {
     onClose();
     showSuccess(t('odometer.readings.saved'));
   });
   const title = t(onDelete ? 'odometer.readings.edit' : 'odometer.readings.add');
-
-  async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form, onClose);
 
   return (
     <SheetModal title={title} onClose={question?.onCancel ?? requestClose}>

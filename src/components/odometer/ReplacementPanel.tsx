@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldLayout';
+import { FormPanel } from '@/components/form/FormPanel';
 import { useToday } from '@/hooks/common/useToday';
+import { useGuardedClose } from '@/hooks/forms/useGuardedClose';
 import { useJobText } from '@/hooks/jobs/useJobText';
 import {
   type ReplacementFormOptions,
   useReplacementForm,
 } from '@/hooks/odometer/useReplacementForm';
 
-import { FormPanel } from './FormPanel';
 import { MeterField } from './MeterField';
 import { PromptMessage } from './PromptMessage';
 
@@ -29,6 +30,7 @@ export function ReplacementPanel({
   const { records, meter, issue } = options;
   const { formatMeterValue } = useJobText(records.bike);
   const { form, total, handleDateChange, handleFinalValueChange } = useReplacementForm(options);
+  const requestClose = useGuardedClose(form, onClose);
   const summary =
     total === null
       ? t('odometer.replacement.message')
@@ -41,7 +43,7 @@ export function ReplacementPanel({
       title={t(`odometer.${meter}.replaced`)}
       submitLabel={t('odometer.replacement.save')}
       secondaryButton={secondaryButton}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <DateField
         name="date"

@@ -20,6 +20,7 @@ export const history = {
     recent: 'Last 12 months',
     lifetime: 'All time',
     rate: { mi: 'Per mile', km: 'Per kilometer', hours: 'Per hour' },
+    ratePerThousand: { mi: 'Per 1,000 miles', km: 'Per 1,000 km', hours: 'Per 1,000 hours' },
     byMonth: 'By month',
     footnote: 'Counts services and finished repairs.',
   },

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FormPanel } from '@/components/form/FormPanel';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
-import { FormPanel } from '@/components/odometer/FormPanel';
 import { MeterField } from '@/components/odometer/MeterField';
 import { MeterPrompt } from '@/components/odometer/MeterPrompt';
 import { Text } from '@/components/Text';

@@ -1,16 +1,18 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 
-import { SubmitButton } from '@/components/form/SubmitButton';
 import { SheetPanel, type SheetPanelProps } from '@/components/SheetPanel';
 import type { Form } from '@/hooks/forms/useForm';
 
-interface FormPanelProps<Values> extends Omit<SheetPanelProps, 'footer'> {
+import { SubmitButton } from './SubmitButton';
+
+export interface FormPanelProps<Values> extends Omit<SheetPanelProps, 'footer'> {
   form: Form<Values>;
   submitLabel: string;
   secondaryButton?: ReactNode;
 }
 
+/** A form as one step of a SheetModal, or as a sheet route. */
 export function FormPanel<Values>({
   form,
   submitLabel,
