@@ -1,6 +1,7 @@
 import type { OdometerReading } from '@/types/records';
 
 import type { CalendarDate } from '../dates';
+import { closeSession } from '../storage/sessions';
 import { deleteEntry, putEntry } from './corrections';
 import type { MeterReview } from './meterIssues';
 import type { MeterEntry, MeterRecords } from './meterRecords';
@@ -34,7 +35,7 @@ function addReplacement(records: MeterRecords, reading: OdometerReading): MeterR
 
 function endStorage(records: MeterRecords, now: Date): MeterRecords {
   const sessions = records.sessions.map((session) =>
-    session.endedAt === null ? { ...session, endedAt: now.toISOString() } : session,
+    session.endedAt === null ? closeSession(session, now) : session,
   );
   return { ...records, sessions };
 }

@@ -4,7 +4,7 @@ const ROADSTER = { finalDrive: 'chain', coolingType: 'liquid', engineType: 'four
 
 function getAllItems(traits) {
   const bike = { ...ROADSTER, ...traits };
-  return [...getChecklistItems('storage', bike), ...getChecklistItems('return', bike)];
+  return [...getChecklistItems('storage', bike), ...getChecklistItems('road', bike)];
 }
 
 test.each([

@@ -1,6 +1,6 @@
 import type { Bike, StorageSession } from '@/types/records';
 
-export type ChecklistKind = 'storage' | 'return';
+export type ChecklistKind = 'storage' | 'road';
 
 type BikeTraits = Pick<Bike, 'finalDrive' | 'coolingType' | 'engineType'>;
 type ChecklistState = StorageSession['checklistState'];
@@ -34,7 +34,7 @@ const CHECKLISTS = {
     ['plugExhaust', burnsFuel],
     ['cover', isAnyBike],
   ],
-  return: [
+  road: [
     ['uncover', isAnyBike],
     ['unplugExhaust', burnsFuel],
     ['reconnectBattery', burnsFuel],

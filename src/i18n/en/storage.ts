@@ -1,1 +1,153 @@
-export const storage = {} as const;
+export const storage = {
+  start: 'Start storage',
+  end: 'Back on the road',
+  ended: '{{name}} is back on the road',
+  intro: {
+    title: 'Parking it for a while?',
+    message: 'Put it away well, and it will start first time.',
+    checklists: 'Checklists for putting it away and waking it up, suited to this bike',
+    battery_one: 'A battery check-in every day, instead of asking for readings',
+    battery_other: 'A battery check-in every {{count}} days, instead of asking for readings',
+    time: 'Jobs that come due by time keep counting',
+  },
+  notStored: {
+    title: 'This bike is on the road',
+    message: 'Start storage to work through the checklist and save your progress.',
+  },
+  battery: {
+    title: 'Battery check',
+    due: 'Time to check the battery',
+    next_one: 'Battery check tomorrow',
+    next_other: 'Battery check in {{count}} days',
+    noChecks: 'No checks logged yet',
+    lastDate: 'Last: {{date}}',
+    lastVoltage: 'Last: {{voltage}} on {{date}}',
+    log: 'Log battery check',
+    checkIns: 'Check-ins',
+    noNote: 'No note',
+    volts: '{{value}} V',
+    voltUnit: 'V',
+    level: { good: '{{voltage}}', low: '{{voltage}} · Low', flat: '{{voltage}} · Very low' },
+    advice:
+      'Measure with the charger off. Charge a 12 V lead-acid battery below 12.4 V. Lithium ones rest higher, above 13 V.',
+    electricAdvice: 'Check the charge on the dash against the storage level in your manual.',
+    voltage: 'Voltage',
+    date: 'Date',
+    note: 'Note',
+    delete: 'Delete check',
+    deleteTitle: 'Delete this battery check?',
+  },
+  period: {
+    title: 'Storage period',
+    since: 'Stored since',
+    past: 'Past storage',
+    range: '{{start}} – {{end}}',
+    summary_one: '{{duration}} · 1 battery check',
+    summary_other: '{{duration}} · {{count}} battery checks',
+    startDate: 'Stored on',
+    endDate: 'Back on the road',
+    endBeforeStart: 'This can’t be before the day it was stored.',
+    delete: 'Delete period',
+    deleteTitle: 'Delete this storage period?',
+    deleteMessage: 'Its battery checks and checklist progress go with it.',
+  },
+  checklist: {
+    storage: { title: 'Storage checklist', complete: 'All tucked in' },
+    road: { title: 'Back on the road', complete: 'Ready to ride', finish: 'End storage' },
+    count: '{{checkedCount}} of {{itemCount}}',
+    progress: '{{checkedCount}} of {{itemCount}} done',
+    advice: 'General advice. Your manual comes first.',
+  },
+  items: {
+    wash: { title: 'Wash and dry it', detail: 'Dirt and road salt corrode while it sits.' },
+    stabilizeFuel: {
+      title: 'Fill up and add stabilizer',
+      detail: 'Run it outdoors for a few minutes. Drain any carburetors.',
+    },
+    drainFuel: {
+      title: 'Drain or stabilize the fuel',
+      detail: 'Premix goes stale fast. Empty the carburetor too.',
+    },
+    changeOil: { title: 'Change the oil and filter', detail: 'Used oil holds acids and moisture.' },
+    fogEngine: {
+      title: 'Fog the engine',
+      detail: 'Fogging oil protects the cylinder and crank bearings.',
+    },
+    testAntifreeze: {
+      title: 'Test the coolant',
+      detail: 'It must protect below your coldest night.',
+    },
+    lubeChain: { title: 'Clean and lube the chain', detail: 'A good coat keeps rust off.' },
+    cleanBelt: { title: 'Clean the drive belt', detail: 'Mild soap and water only, no lube.' },
+    inspectDriveSeals: {
+      title: 'Inspect the final drive',
+      detail: 'Look for oil at the seals, and wipe it dry.',
+    },
+    inflateTires: {
+      title: 'Inflate the tires',
+      detail: 'Use stands if you can, to avoid flat spots.',
+    },
+    connectMaintainer: {
+      title: 'Look after the battery',
+      detail: 'Connect a maintainer, or charge it and store it indoors.',
+    },
+    setStorageCharge: {
+      title: 'Set the storage charge',
+      detail: 'Leave the battery at the level your manual gives.',
+    },
+    plugExhaust: {
+      title: 'Plug the exhaust and intake',
+      detail: 'Once it’s cold. It keeps damp and mice out.',
+    },
+    cover: { title: 'Cover it', detail: 'Use a breathable cover, somewhere dry.' },
+    uncover: {
+      title: 'Uncover and look it over',
+      detail: 'Watch for leaks, nests and chewed wires.',
+    },
+    unplugExhaust: {
+      title: 'Unplug the exhaust and intake',
+      detail: 'Do this before you start it.',
+    },
+    reconnectBattery: {
+      title: 'Charge and connect the battery',
+      detail: 'Check that the terminals are clean and tight.',
+    },
+    chargeFully: { title: 'Charge the battery', detail: 'Check the dash for warnings afterward.' },
+    checkFuel: {
+      title: 'Check the fuel',
+      detail: 'Replace it if it smells stale. Look for cracked hoses.',
+    },
+    addFreshFuel: { title: 'Add fresh fuel', detail: 'Mix in oil if your bike takes premix.' },
+    checkOil: {
+      title: 'Check the oil level',
+      detail: 'Change it if it looks milky or smells of fuel.',
+    },
+    checkTwoStrokeOil: {
+      title: 'Check the oils',
+      detail: 'Gearbox oil, and the oil tank if it has one.',
+    },
+    checkCoolant: {
+      title: 'Check the coolant',
+      detail: 'Look at the level and hoses while it’s cold.',
+    },
+    checkChain: { title: 'Check the chain', detail: 'Set the slack and lube it.' },
+    checkBelt: { title: 'Check the drive belt', detail: 'Check the tension, and look for cracks.' },
+    checkDriveOil: {
+      title: 'Check the final drive oil',
+      detail: 'Look for leaks near the rear wheel.',
+    },
+    checkTires: {
+      title: 'Check the tires',
+      detail: 'Set the pressures. Look for cracks and flat spots.',
+    },
+    checkBrakes: { title: 'Test the brakes', detail: 'Both should feel firm and release freely.' },
+    checkLights: {
+      title: 'Test lights and controls',
+      detail: 'The throttle should snap back at full lock both ways.',
+    },
+    checkPapers: {
+      title: 'Check your paperwork',
+      detail: 'Insurance and registration, if you paused them.',
+    },
+  },
+} as const;

@@ -25,22 +25,12 @@ test.each(['granted', 'denied'])('a permission request reports the answer %s', a
   expect(await deviceNotifications.requestPermission(CHANNEL_NAME)).toBe(answer);
 });
 
-test('the later of two concurrent replacements wins', async () => {
-  await Promise.all([
-    deviceNotifications.replaceScheduled(['first', 'both'].map(buildNotification), CHANNEL_NAME),
-    deviceNotifications.replaceScheduled(['both', 'second'].map(buildNotification), CHANNEL_NAME),
-  ]);
+test('replaceScheduled leaves only the given notifications', async () => {
+  await deviceNotifications.replaceScheduled(['old', 'both'].map(buildNotification), CHANNEL_NAME);
 
-  expect(getScheduledNotifications().map(({ title }) => title)).toEqual(['both', 'second']);
-});
+  await deviceNotifications.replaceScheduled(['both', 'new'].map(buildNotification), CHANNEL_NAME);
 
-test('clearAll also cancels a replacement in progress', async () => {
-  await Promise.all([
-    deviceNotifications.replaceScheduled([buildNotification('first')], CHANNEL_NAME),
-    deviceNotifications.clearAll(),
-  ]);
-
-  expect(getScheduledNotifications()).toEqual([]);
+  expect(getScheduledNotifications().map(({ title }) => title)).toEqual(['both', 'new']);
 });
 
 test('a tap reports its bike', () => {

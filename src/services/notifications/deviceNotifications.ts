@@ -19,15 +19,6 @@ Notifications.setNotificationHandler({
   }),
 });
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Serializes schedule changes, so that an older one cannot overwrite a newer one. */
-function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
-
 /** Ignores `status`, which Android 13 reports as denied before the first request. */
 function toPermission({
   granted,
@@ -78,19 +69,15 @@ export const deviceNotifications: DeviceNotifications = {
     return toPermission(await Notifications.requestPermissionsAsync());
   },
 
-  replaceScheduled(notifications, channelName) {
-    return enqueueOperation(async () => {
-      await createChannel(channelName);
-      await cancelAllExcept(notifications);
-      await Promise.all(notifications.map(scheduleNotification));
-    });
+  async replaceScheduled(notifications, channelName) {
+    await createChannel(channelName);
+    await cancelAllExcept(notifications);
+    await Promise.all(notifications.map(scheduleNotification));
   },
 
-  clearAll() {
-    return enqueueOperation(async () => {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
-    });
+  async clearAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
   },
 
   subscribeToTaps(listener) {

@@ -7,6 +7,7 @@ import type { User } from '@/types/records';
 import { deleteSession, deleteUser, getUser, updateTimeZone, type Session } from '../api/auth';
 import { createApiClient, type SessionEndReason } from '../api/client';
 import type { ApiResult } from '../api/result';
+import { clearLocalReminders } from '../notifications/localReminders';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { clearAccount, rememberExpiredSession } from './previousAccount';
 import { loadSession, removeSession, saveSession } from './savedSession';
@@ -73,6 +74,8 @@ export function createSessionManager(apiUrl: string, storage: KeyValueStorage): 
   async function clearDevice(session: Session, reason: SessionEndReason | null): Promise<void> {
     state.setState({ ...signedOutState, signedOutReason: reason });
     await Promise.all([removeSession(), clearAccount(storage, session.user.id)]);
+    // Signing out must not depend on the notification module. The next sign-in replaces them too.
+    await clearLocalReminders().catch(() => undefined);
   }
 
   return {

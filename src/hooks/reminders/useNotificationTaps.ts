@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { deviceNotifications } from '@/services/notifications/deviceNotifications';
+
+/** Opens the bike of a tapped notification, including the one that launched the app. */
+export function useNotificationTaps(): void {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      deviceNotifications.subscribeToTaps((bikeId) =>
+        navigation.navigate('BikeDetail', { bikeId }),
+      ),
+    [navigation],
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { withSessionDates } from '@/domain/storage/sessions';
+import { getSessionDates } from '@/domain/storageStatus';
+import { useConfirm } from '@/hooks/common/useConfirm';
+import { useSaveChanges } from '@/hooks/data/useSaveChanges';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { type Form, useForm } from '@/hooks/forms/useForm';
+import type { StorageSession } from '@/types/records';
+
+export function useStoragePeriodForm(
+  session: StorageSession,
+  onClose: () => void,
+): { form: Form<{ startDate: string; endDate: string }>; deletePeriod(): Promise<void> } {
+  const { t } = useTranslation();
+  const fields = useFieldSchemas();
+  const confirm = useConfirm();
+  const saveChanges = useSaveChanges();
+  const dates = getSessionDates(session);
+  const requiredDate = fields.pastDate.required(t('common.validation.date'));
+  const endDateSchema = requiredDate.test(
+    'order',
+    t('storage.period.endBeforeStart'),
+    (endDate, { parent }) => !endDate || !parent.startDate || endDate >= parent.startDate,
+  );
+
+  const form = useForm({
+    initialValues: { startDate: dates.startDate, endDate: dates.endDate ?? '' },
+    schema: object({
+      startDate: requiredDate,
+      endDate: session.endedAt === null ? fields.pastDate : endDateSchema,
+    }),
+    onSubmit: async ({ startDate, endDate }) => {
+      const record = withSessionDates(session, startDate, endDate);
+      if (await saveChanges([{ entity: 'storageSessions', record }])) onClose();
+    },
+  });
+
+  async function deletePeriod(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('storage.period.deleteTitle'),
+      message: t('storage.period.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (await saveChanges([{ entity: 'storageSessions', deletedId: session.id }])) onClose();
+  }
+
+  return { form, deletePeriod };
+}
