@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+
+import { createAccount } from '@test/accounts';
+import { buildBike, buildJob, buildOdometerReading, buildServiceLog } from '@test/builders';
+import { pressAlertButton, renderApp } from '@test/renderApp';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openEditBike({ bikeOverrides = {}, jobOverrides = {}, isShared = false } = {}) {
+  const bike = buildBike({ nickname: 'Daily', ...bikeOverrides });
+  const bikeId = bike.id;
+  const account = await createAccount({
+    bikes: [bike],
+    jobs: [buildJob({ bikeId, ...jobOverrides })],
+    odometerReadings: [buildOdometerReading({ bikeId })],
+    serviceLogs: [buildServiceLog({ bikeId })],
+  });
+  if (isShared) {
+    await account.client.post(`/bikes/${bikeId}/links`, { id: randomUUID(), hideCosts: true });
+  }
+  const app = await renderApp({ account, path: `/garage/${bikeId}` });
+  await press('button', 'Edit bike');
+  await screen.findByText('Save changes');
+  return app;
+}
+
+function waitForRecords({ account }, expected) {
+  return waitFor(async () => expect(await account.pullRecords()).toMatchObject(expected));
+}
+
+test('acceptance 12: switching to kilometers shows 6,000 mi as 9,656 km', async () => {
+  const app = await openEditBike();
+  await press('radio', 'Kilometers');
+
+  await press('button', 'Save changes');
+
+  await press('button', /^Edit schedule/);
+  expect(await screen.findByText('Every 9,656 km or 12 months')).toBeOnTheScreen();
+  await waitForRecords(app, {
+    bikes: [{ unit: 'mi', displayUnit: 'km' }],
+    jobs: [{ distanceInterval: 6000 }],
+  });
+});
+
+test("relabeling keeps the readings and gives a job its schedule's figure in the new unit", async () => {
+  const app = await openEditBike({ jobOverrides: { key: 'engine_oil', distanceInterval: 3000 } });
+  await press('radio', 'Kilometers');
+  await press('radio', /4,000 mi becomes 4,000 km/);
+
+  await press('button', 'Save changes');
+
+  await waitForRecords(app, {
+    bikes: [{ unit: 'km', displayUnit: 'km' }],
+    jobs: [{ distanceInterval: 5000 }],
+    odometerReadings: [{ odometer: 4000 }],
+  });
+});
+
+test('adding an hour meter records its first reading', async () => {
+  const app = await openEditBike();
+  await press('radio', 'Both');
+  fireEvent.changeText(screen.getByLabelText('Engine hours'), '31.5');
+
+  await press('button', 'Save changes');
+
+  await waitForRecords(app, {
+    bikes: [{ meterType: 'both' }],
+    odometerReadings: [{ odometer: 4000 }, { odometer: null, engineHours: 31.5 }],
+  });
+});
+
+test.each([
+  ['Archive, stop sharing', false],
+  ['Archive, keep sharing', true],
+])('"%s" archives the bike and leaves its link with active %s', async (answer, active) => {
+  const app = await openEditBike({ isShared: true });
+  await press('button', /^Archive bike/);
+
+  await pressAlertButton(answer);
+
+  await waitForRecords(app, { bikes: [{ archived: true }], shareLinks: [{ active }] });
+});
+
+test('offline, a bike whose links cannot be turned off is not archived', async () => {
+  const app = await openEditBike({ isShared: true });
+  await app.setOffline(true);
+  await press('button', /^Archive bike/);
+
+  await pressAlertButton('Archive, stop sharing');
+
+  expect(await screen.findByText("It's still shared, so it wasn't archived.")).toBeOnTheScreen();
+  expect(screen.getByText('Archive bike')).toBeOnTheScreen();
+});
+
+test('unarchives a bike', async () => {
+  const app = await openEditBike({ bikeOverrides: { archived: true } });
+
+  await press('button', /^Unarchive bike/);
+
+  await waitForRecords(app, { bikes: [{ archived: false }] });
+});
+
+test('deletes a bike after a confirmation that names what goes', async () => {
+  await openEditBike({ isShared: true });
+  fireEvent.changeText(screen.getByLabelText('Nickname'), 'Unsaved');
+  await press('button', /^Delete bike/);
+
+  const { message } = await pressAlertButton('Delete');
+
+  expect(message).toContain('• 1 logged service\n• 1 shared link');
+  expect(await screen.findByText('Add your first bike')).toBeOnTheScreen();
+});
