@@ -42,7 +42,7 @@ export async function waitForAllScreens(page: Page) {
   await expect
     .poll(async () => {
       const requests = await page.requests();
-      const request = requests.find((candidate) => candidate.url().includes('deferredScreens'));
+      const request = requests.findLast((candidate) => candidate.url().includes('deferredScreens'));
       return (await (await request?.response())?.finished()) === null;
     })
     .toBe(true);

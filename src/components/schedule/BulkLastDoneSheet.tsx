@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { array, string } from 'yup';
 
 import { Button } from '@/components/Button';
-import { CheckRow } from '@/components/CheckRow';
+import { Chip } from '@/components/Chip';
 import { FieldError } from '@/components/form/FieldLayout';
 import { FormSheet } from '@/components/form/FormSheet';
 import { LastDoneFields } from '@/components/jobs/LastDoneFields';
 import { SectionTitle } from '@/components/Section';
+import { Row } from '@/components/Stack';
 import type { BikeMeters } from '@/domain/odometer';
 import { useForm } from '@/hooks/forms/useForm';
 import { useFormField } from '@/hooks/forms/useFormField';
@@ -24,6 +25,8 @@ function JobChecklist({ jobs }: { jobs: readonly JobOption[] }): ReactElement {
   const { t } = useTranslation();
   const { value: jobIds, setValue, error } = useFormField<string[]>('jobIds');
   const hasAll = jobIds.length === jobs.length;
+  const toggleJob = (id: string): void =>
+    setValue(jobIds.includes(id) ? jobIds.filter((jobId) => jobId !== id) : [...jobIds, id]);
   const toggleAllButton = (
     <Button
       isCompact
@@ -36,16 +39,16 @@ function JobChecklist({ jobs }: { jobs: readonly JobOption[] }): ReactElement {
     <View>
       <SectionTitle title={t('schedule.lastDone.jobs')} trailing={toggleAllButton} />
       <FieldError error={error} />
-      {jobs.map(({ id, name }) => (
-        <CheckRow
-          key={id}
-          title={name}
-          isChecked={jobIds.includes(id)}
-          onChange={(isChecked) =>
-            setValue(isChecked ? [...jobIds, id] : jobIds.filter((jobId) => jobId !== id))
-          }
-        />
-      ))}
+      <Row isWrapping>
+        {jobs.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            isSelected={jobIds.includes(id)}
+            onPress={() => toggleJob(id)}
+          />
+        ))}
+      </Row>
     </View>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Column } from '@/components/Stack';
 import type { ScheduleTemplate } from '@/domain/schedule/types';
 import { useTemplateText } from '@/hooks/schedule/useTemplateText';
 
@@ -17,15 +18,19 @@ export function MarketQuestion({ templates, onSelect }: MarketQuestionProps): Re
   const { t } = useTranslation();
   const { getMarket } = useTemplateText();
   return (
-    <Section
-      title={t('schedule.source.marketQuestion')}
-      footnote={t('schedule.source.marketFootnote')}
-    >
+    <Column gap="xs">
+      <EmptyState
+        isCompact
+        icon="public"
+        title={t('schedule.source.marketQuestion')}
+        message={t('schedule.source.marketReason')}
+      />
+
       <CardList>
         {templates.map((template) => (
           <ListRow
             key={template.id}
-            leading={<IconTile name="public" />}
+            leading={<IconTile name="menu-book" />}
             title={getMarket(template)}
             subtitle={template.sourceTitle}
             onPress={() => onSelect(template.id)}
@@ -38,6 +43,6 @@ export function MarketQuestion({ templates, onSelect }: MarketQuestionProps): Re
           onPress={() => onSelect(null)}
         />
       </CardList>
-    </Section>
+    </Column>
   );
 }

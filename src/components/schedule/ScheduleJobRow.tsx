@@ -37,7 +37,7 @@ export function ScheduleJobRow({
     >
       {lastDoneText !== '' && (
         <Text variant="detailStrong" tone={job.active ? 'primary' : 'neutral'}>
-          {job.active ? lastDoneText : t('schedule.reset.deactivated')}
+          {job.active ? lastDoneText : t('schedule.switchedOff')}
         </Text>
       )}
     </SwitchRow>

@@ -67,7 +67,9 @@ export function useEditBikeForm(bike: Bike): EditBikeForm {
 
   async function save(output: InferType<typeof schema>): Promise<void> {
     const { odometer, engineHours, unitChange, ...details } = output;
-    const isRelabeled = unitChange === 'relabel' && canRelabel(details.displayUnit);
+    const hasNothingToConvert = meters.distance.total === null;
+    const isRelabeled =
+      canRelabel(details.displayUnit) && (unitChange === 'relabel' || hasNothingToConvert);
     const unit = isRelabeled ? details.displayUnit : bike.unit;
     const record = { ...bike, ...details, unit, meterType: getMeterType(details) };
     const changes: Change[] = [{ entity: 'bikes', record }];

@@ -34,7 +34,7 @@ export const bikes = {
   unmeasuredJobs_one: '1 job would never come due',
   unmeasuredJobs_other: '{{count}} jobs would never come due',
   unmeasuredJobsDetail:
-    'They count only on the meter you are turning off. After saving, reset the schedule or edit them.',
+    'No interval is left without this meter. After saving, edit or reset the schedule.',
   unitChange: {
     label: 'What should happen to the numbers?',
     convert: 'Convert them',

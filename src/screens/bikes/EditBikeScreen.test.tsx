@@ -72,6 +72,18 @@ test('adding an hour meter records its first reading', async () => {
   });
 });
 
+test('the first odometer of an hour-only bike is stored in the chosen unit', async () => {
+  const bike = buildBike({ meterType: 'hours', unit: 'mi' });
+  const app = await renderApp({ changes: { bikes: [bike] }, path: `/garage/${bike.id}/edit` });
+  await press('radio', 'Odometer');
+  await press('radio', 'Kilometers');
+  fireEvent.changeText(screen.getByLabelText('Odometer'), '1200');
+
+  await press('button', 'Save changes');
+
+  await waitForRecords(app, { bikes: [{ unit: 'km' }], odometerReadings: [{ odometer: 1200 }] });
+});
+
 test.each([
   ['Archive, stop sharing', false],
   ['Archive, keep sharing', true],
