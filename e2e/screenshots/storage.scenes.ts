@@ -23,7 +23,7 @@ defineScene('storage-past-period', async (page) => {
 
 defineScene('storage-stored', async (page) => {
   await openSignedIn(page, buildStoredGarage());
-  await page.getByText('Battery check in 4 days').waitFor();
+  await page.getByRole('heading', { name: 'Battery check in 4 days' }).waitFor();
 });
 
 defineScene('storage-first-check-due', async (page) => {

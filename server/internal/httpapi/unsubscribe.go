@@ -36,6 +36,8 @@ func (s *Server) respondWithUnsubscribePage(c *gin.Context, subscription reminde
 		status = http.StatusNotFound
 	}
 	c.Header("Content-Security-Policy", unsubscribePagePolicy)
+	// Under no-referrer the form would send "Origin: null", which a CORS check refuses.
+	c.Header("Referrer-Policy", "strict-origin")
 	c.Header("X-Robots-Tag", "noindex")
 	c.Data(status, "text/html; charset=utf-8", []byte(page))
 }

@@ -28,7 +28,7 @@
     <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:520px;table-layout:fixed;overflow-wrap:break-word;text-align:left;font-family:-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;">
       <tr><td class="header" bgcolor="#0077B6" style="padding:24px;border-radius:16px 16px 0 0;background-color:#0077B6;background-image:linear-gradient(135deg,#0077B6,#023E8A);color:#FFFFFF;">
         <div style="font-size:14px;line-height:20px;font-weight:700;letter-spacing:2px;text-transform:uppercase;">Tappet</div>
-        <h1 style="margin:12px 0 0;font-size:28px;line-height:34px;font-weight:800;color:#FFFFFF;">{{template "heading" .}}</h1>
+        <h1 style="margin:12px 0 0;font-size:28px;line-height:34px;font-weight:800;color:#FFFFFF;text-wrap:balance;">{{template "heading" .}}</h1>
       </td></tr>
       <tr><td class="card text" style="padding:24px;border:1px solid #E5E7EB;border-top:0;border-radius:0 0 16px 16px;background:#FFFFFF;color:#1F2937;font-size:16px;line-height:24px;">
         {{template "content" .}}

@@ -137,6 +137,20 @@ func TestPushReachesEveryDevice(t *testing.T) {
 	}, rider.pushes.ListMessages())
 }
 
+func TestPushNamesEachBikeWithJobsFirst(t *testing.T) {
+	daily := startFixture(t).addRider()
+	daily.enablePush()
+	daily.updatePrefs(func(prefs *model.ReminderPrefs) { prefs.OdoCheckDays = 1 })
+	sunday := daily.addBike("Sunday")
+	sunday.addOverdueJob("Brake fluid")
+	sunday.startStorage()
+
+	daily.runAt(firstMorning)
+
+	require.Len(t, daily.pushes.ListMessages(), 1)
+	assert.Regexp(t, "^Sunday – Brake fluid: 12 days overdue. Daily – No new reading", daily.pushes.ListMessages()[0].Body)
+}
+
 func TestSignedOutDeviceGetsNoPush(t *testing.T) {
 	rider := startFixture(t).addOverdueRider()
 	rider.enablePush()

@@ -1,7 +1,9 @@
 package reminder
 
 import (
+	"cmp"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 )
@@ -11,6 +13,8 @@ const (
 	maxRowCount = 10
 	// maxPreviewLength, in characters, fits an inbox preview and the payload limit of a push.
 	maxPreviewLength = 160
+	// maxButtonLength, in characters, fits one line on a phone.
+	maxButtonLength = 28
 )
 
 // digest is the text of one day's reminders, shared by the email and the push.
@@ -25,6 +29,7 @@ type bikeSection struct {
 	Name        string
 	Description string
 	URL         string
+	ButtonLabel string
 	Jobs        []jobRow
 	// HiddenJobCount is the number of jobs beyond maxRowCount.
 	HiddenJobCount int
@@ -47,36 +52,55 @@ type checkInRow struct {
 func buildDigest(reminders []reminder, today time.Time, publicURL string) digest {
 	result := digest{Heading: formatHeading(reminders)}
 	var section *bikeSection
-	var previews []string
 	for index, reminder := range reminders {
 		if index == 0 || reminder.bike != reminders[index-1].bike {
 			section = &bikeSection{
 				Name:        reminder.bike.getName(),
 				Description: describeBike(reminder.bike, reminder.meters),
 				URL:         publicURL + "/garage/" + reminder.bikeID,
+				ButtonLabel: truncateText("Open "+reminder.bike.getName(), maxButtonLength),
 			}
 			result.Bikes = append(result.Bikes, section)
 		}
 		switch {
 		case reminder.jobDue == nil:
 			section.CheckIn = new(describeCheckIn(reminder, today))
-			previews = append(previews, section.CheckIn.Detail)
 		case len(section.Jobs) < maxRowCount:
 			row := jobRow{Name: reminder.getJobName(), Detail: describeJob(reminder), IsOverdue: reminder.kind == kindOverdue}
 			section.Jobs = append(section.Jobs, row)
-			previews = append(previews, row.Name+": "+row.Detail+".")
 		default:
 			section.HiddenJobCount++
 		}
 	}
 
+	// The heading is about jobs if there are any, so a bike with only a check-in goes last.
+	slices.SortStableFunc(result.Bikes, func(first, second *bikeSection) int {
+		return cmp.Compare(len(second.Jobs), len(first.Jobs))
+	})
 	owner := section.Name
 	if len(result.Bikes) > 1 {
 		owner = formatCount(len(result.Bikes), "bike")
 	}
 	result.Subject = owner + ": " + result.Heading
-	result.Preview = truncateText(strings.Join(previews, " "), maxPreviewLength)
+	result.Preview = formatPreview(result.Bikes)
 	return result
+}
+
+// formatPreview names the bikes only if there are several, since the subject names a single one.
+func formatPreview(sections []*bikeSection) string {
+	var sentences []string
+	for _, section := range sections {
+		if len(sections) > 1 {
+			sentences = append(sentences, section.Name+" –")
+		}
+		for _, job := range section.Jobs {
+			sentences = append(sentences, job.Name+": "+job.Detail+".")
+		}
+		if section.CheckIn != nil {
+			sentences = append(sentences, section.CheckIn.Detail)
+		}
+	}
+	return truncateText(strings.Join(sentences, " "), maxPreviewLength)
 }
 
 func (r reminder) getJobName() string {

@@ -35,13 +35,13 @@
     <div style="font-size:14px;line-height:20px;">{{.Detail}}</div>
   </div>
   {{end}}
-  {{template "button" (link (printf "Open %s" .Name) .URL)}}
+  {{template "button" (link .ButtonLabel .URL)}}
 </div>
 {{end}}
 {{end}}
 
 {{define "footer"}}
-You get this email because reminders are on in Tappet.<br>
+You have email reminders on in Tappet.<br>
 <a href="{{.SettingsURL}}" style="color:#5B6472;">Reminder settings</a> ·
 <a href="{{.UnsubscribeURL}}" style="color:#5B6472;">Unsubscribe</a>
 {{end}}

@@ -4,7 +4,7 @@ export const storage = {
   ended: '{{name}} is back on the road',
   intro: {
     title: 'Parking it for a while?',
-    message: 'Put it away well, and it will start first time.',
+    message: 'Put it away well for an easy first ride.',
     checklists: 'Checklists for putting it away and waking it up, suited to this bike',
     battery_one: 'A battery check-in every day, instead of asking for readings',
     battery_other: 'A battery check-in every {{count}} days, instead of asking for readings',
@@ -29,7 +29,7 @@ export const storage = {
     voltUnit: 'V',
     level: { good: '{{voltage}}', low: '{{voltage}} · Low', flat: '{{voltage}} · Very low' },
     advice:
-      'Measure with the charger off. Charge a 12 V lead-acid battery below 12.4 V. Lithium ones rest higher, above 13 V.',
+      'Measure with the charger off. Lead-acid needs a charge below 12.4\u00a0V, and lithium below about 13\u00a0V.',
     electricAdvice: 'Check the charge on the dash against the storage level in your manual.',
     voltage: 'Voltage',
     date: 'Date',
