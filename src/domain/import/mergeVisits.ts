@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { LIMITS } from '../limits';
 import { MAX_FINGERPRINT_COUNT } from './fingerprint';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import type { CalendarDate } from '../../dates';
 import { LIMITS } from '../../limits';
