@@ -38,6 +38,8 @@ function JobDetail({ status, due }: { status: BikeStatus; due: JobDue }): ReactE
   const jobText = useJobText(status.bike);
   const logs = useJobLogs(status, job.id);
   const params = { bikeId: job.bikeId, jobId: job.id };
+  // Limits that count from a guess would promise more time than the bike may have.
+  const hasDuePoints = isListed(due) && (!due.isUnsure || due.status === 'overdue');
   const editJob = (): void => navigation.navigate('JobEditor', params);
 
   const overview = (
@@ -55,7 +57,7 @@ function JobDetail({ status, due }: { status: BikeStatus; due: JobDue }): ReactE
         />
       )}
       <JobSummaryCard due={due} jobText={jobText} />
-      {isListed(due) && <NextDueSection status={status} due={due} />}
+      {hasDuePoints && <NextDueSection status={status} due={due} />}
       {job.note !== '' && (
         <Section title={t('jobs.detail.note')}>
           <Card>
