@@ -80,3 +80,23 @@ test('deleting a job from its details returns to the Due tab', async ({ page }) 
   await expect(getVisibleText(page, 'Valve clearance')).toBeVisible();
   await expect(getVisibleText(page, 'Spark plugs')).toBeHidden();
 });
+
+test('logs a due job other than the most urgent in three taps', async ({ page }) => {
+  await openSignedIn(page, { changes: buildDailyBike() });
+
+  await openBikeCard(page);
+  await page.getByRole('button', { name: 'Log Air filter' }).click();
+  await page.getByRole('button', { name: 'Save service' }).click();
+
+  await expect(getSection(page, 'ok')).toContainText('Air filter');
+});
+
+test('updates the odometer in two taps', async ({ page }) => {
+  await openSignedIn(page, { changes: buildDueSoonByDistanceBike() });
+
+  await page.getByRole('button', { name: 'Update the reading of Daily' }).click();
+  await page.getByRole('textbox', { name: 'Odometer' }).fill('10050');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect(page.getByText('1 job overdue')).toBeVisible();
+});

@@ -120,3 +120,5 @@ defineScene('trip-clear', async (page) => {
   await page.getByLabel('Trip distance').fill('300');
   await page.getByText("You're good to go").waitFor();
 });
+
+defineScene('bike-stored', (page) => openBike(page, buildStoredBike(), 'All good'));

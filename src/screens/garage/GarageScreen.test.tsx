@@ -44,6 +44,8 @@ test('shows the battery check instead of the odometer check-in for a stored bike
 });
 
 test('refreshes the statuses when the app returns to the foreground on a later date', async () => {
+  // The mock still holds the listeners of the apps that earlier tests unmounted.
+  jest.mocked(AppState.addEventListener).mockClear();
   let currentTime = new Date('2026-06-12T12:00:00');
   await renderApp({
     changes: buildBikeChanges({ jobs: [{ lastDoneDate: '2025-06-13' }] }),

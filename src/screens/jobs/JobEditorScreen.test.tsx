@@ -86,7 +86,7 @@ test('a job with history can be deactivated but not deleted', async () => {
   const account = await openEditor(buildBikeChanges({ logs: [{}] }));
   expect(screen.queryByRole('button', { name: 'Delete job' })).toBeNull();
 
-  fireEvent(screen.getByRole('switch', { name: 'Track this job' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Track this job'), 'valueChange', false);
   saveJob();
 
   await waitForServerJob(account, { active: false });
