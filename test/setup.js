@@ -13,6 +13,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `tappet://${path}`,
 }));
+jest.mock('expo-calendar', () => require('./mocks/expoCalendar').expoCalendarMock);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./mocks/expoSecureStore').expoSecureStoreMock);
 jest.mock('expo-notifications', () => require('./mocks/expoNotifications').expoNotificationsMock);

@@ -65,7 +65,12 @@ export function HistoryFilterBar({
             onPress={() => setIsJobListOpen(true)}
           />
         )}
-        <IconButton icon="upload-file" tone="neutral" label={t('history.import')} onPress={onImport} />
+        <IconButton
+          icon="upload-file"
+          tone="neutral"
+          label={t('history.import')}
+          onPress={onImport}
+        />
       </Row>
       {isFilterActive(filter) && (
         <Row isWrapping>

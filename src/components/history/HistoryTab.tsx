@@ -38,7 +38,12 @@ export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
           message={t('history.empty.message')}
         >
           <Button icon="add" label={t('history.logService')} onPress={openLogService} />
-          <Button variant="secondary" icon="upload-file" label={t('history.import')} onPress={openImport} />
+          <Button
+            variant="secondary"
+            icon="upload-file"
+            label={t('history.import')}
+            onPress={openImport}
+          />
         </EmptyState>
       </ScrollContent>
     );
@@ -58,20 +63,20 @@ export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
     </Column>
   );
   const noResults = (
-      <EmptyState
-        isCompact
-        icon="search-off"
-        tone="neutral"
-        title={t('history.noResults.title')}
-        message={t('history.noResults.message')}
-      >
-        <Button
-          variant="secondary"
-          label={t('history.noResults.action')}
-          onPress={() => setFilter(NO_FILTER)}
-        />
-      </EmptyState>
-    );
+    <EmptyState
+      isCompact
+      icon="search-off"
+      tone="neutral"
+      title={t('history.noResults.title')}
+      message={t('history.noResults.message')}
+    >
+      <Button
+        variant="secondary"
+        label={t('history.noResults.action')}
+        onPress={() => setFilter(NO_FILTER)}
+      />
+    </EmptyState>
+  );
 
   return (
     <>

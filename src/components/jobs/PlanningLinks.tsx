@@ -9,6 +9,7 @@ import { Section } from '@/components/Section';
 
 const LINKS = [
   { route: 'TripPlanner', icon: 'map', textKey: 'trip' },
+  { route: 'AppointmentRequest', icon: 'event', textKey: 'appointment' },
   { route: 'JobEditor', icon: 'add', textKey: 'addJob' },
   { route: 'Schedule', icon: 'checklist', textKey: 'schedule' },
 ] as const;

@@ -50,15 +50,31 @@ export function VisitJobRow({
   const canHaveLabel = !isChecked && (Boolean(job.groupTag) || due.status === 'overdue');
   const isLabelBeside = width / fontScale >= MINIMUM_WIDTH_FOR_LABEL;
   const labelSlot = canHaveLabel && (
-    <View style={isLabelBeside ? [styles.labelBeside, { minWidth: LABEL_WIDTH * fontScale }] : styles.labelInLine}>
+    <View
+      style={
+        isLabelBeside
+          ? [styles.labelBeside, { minWidth: LABEL_WIDTH * fontScale }]
+          : styles.labelInLine
+      }
+    >
       {renderLabel()}
     </View>
   );
 
   return (
-    <CheckRow title={job.name} isChecked={isChecked} onChange={onChange} trailing={isLabelBeside && labelSlot}>
+    <CheckRow
+      title={job.name}
+      isChecked={isChecked}
+      onChange={onChange}
+      trailing={isLabelBeside && labelSlot}
+    >
       <Row>
-        <Text variant="detail" tone="neutral" numberOfLines={canHaveLabel && !isLabelBeside ? 1 : undefined} style={styles.text}>
+        <Text
+          variant="detail"
+          tone="neutral"
+          numberOfLines={canHaveLabel && !isLabelBeside ? 1 : undefined}
+          style={styles.text}
+        >
           {describeJob()}
         </Text>
         {!isLabelBeside && labelSlot}

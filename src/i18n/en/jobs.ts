@@ -60,6 +60,8 @@ export const jobs = {
     plan: 'Plan ahead',
     trip: 'Planning a trip?',
     tripDetail: 'See what comes due on the way',
+    appointment: 'Book a shop',
+    appointmentDetail: 'Request an appointment for what is due',
     addJob: 'Add a job',
     addJobDetail: 'Track anything else',
     schedule: 'Edit schedule',

@@ -10,7 +10,10 @@ import { pickDate, pressButton, typeInField } from '@test/screenActions';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 async function openForm({ path, changes }, query = '', extraChanges = {}) {
-  const app = await renderApp({ path: `${path}/log?${query}`, changes: { ...changes, ...extraChanges } });
+  const app = await renderApp({
+    path: `${path}/log?${query}`,
+    changes: { ...changes, ...extraChanges },
+  });
   await screen.findByRole('button', { name: 'Save service' });
   return app;
 }
@@ -111,8 +114,14 @@ test('saves a replacement together with a log on the new odometer', async () => 
 
 test('logs the engine hours of a bike without an odometer', async () => {
   const dueBike = buildDueBike({ meterType: 'hours' });
-  const reading = buildOdometerReading({ bikeId: dueBike.bike.id, odometer: null, engineHours: 40 });
-  const { account } = await openForm(dueBike, `jobId=${dueBike.oil.id}`, { odometerReadings: [reading] });
+  const reading = buildOdometerReading({
+    bikeId: dueBike.bike.id,
+    odometer: null,
+    engineHours: 40,
+  });
+  const { account } = await openForm(dueBike, `jobId=${dueBike.oil.id}`, {
+    odometerReadings: [reading],
+  });
   expect(screen.queryByLabelText('Odometer')).toBeNull();
 
   await typeInField('Engine hours', '42.5');
@@ -131,12 +140,19 @@ test('saves a typed place as a shop', async () => {
 
   const { shops, serviceLogs } = await saveAndPull(account);
   expect(shops).toMatchObject([{ name: 'Hill Moto' }]);
-  expect(serviceLogs).toMatchObject([{ shopId: shops[0].id, shopName: 'Hill Moto', placeText: '' }]);
+  expect(serviceLogs).toMatchObject([
+    { shopId: shops[0].id, shopName: 'Hill Moto', placeText: '' },
+  ]);
 });
 
 test('prefills a done repair and links it to the log', async () => {
   const dueBike = buildDueBike();
-  const values = { status: 'done', actualCost: '180.5', currency: 'EUR', completedDate: '2026-06-01' };
+  const values = {
+    status: 'done',
+    actualCost: '180.5',
+    currency: 'EUR',
+    completedDate: '2026-06-01',
+  };
   const repair = buildRepairItem({ bikeId: dueBike.bike.id, ...values });
   const { account } = await openForm(dueBike, `repairId=${repair.id}`, { repairItems: [repair] });
 

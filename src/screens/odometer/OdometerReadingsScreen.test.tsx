@@ -45,7 +45,11 @@ test('adds a lower reading for a past date without a question', async () => {
 
 test('adds a past replacement, from the last reading before its date', async () => {
   const dueBike = buildDueBike();
-  const reading = buildOdometerReading({ bikeId: dueBike.bike.id, date: '2026-06-05', odometer: 50 });
+  const reading = buildOdometerReading({
+    bikeId: dueBike.bike.id,
+    date: '2026-06-05',
+    odometer: 50,
+  });
   dueBike.changes.odometerReadings.push(reading);
   await openReadings(dueBike);
 

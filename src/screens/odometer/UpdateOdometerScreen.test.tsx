@@ -74,7 +74,10 @@ test('saves a jump of more than 5,000 after a confirmation', async () => {
 test('ends storage when a higher value means that the bike is back on the road', async () => {
   const dueBike = buildDueBike();
   const storageSessions = [buildStorageSession({ bikeId: dueBike.bike.id })];
-  const account = await submitOdometer('9650', { ...dueBike, changes: { ...dueBike.changes, storageSessions } });
+  const account = await submitOdometer('9650', {
+    ...dueBike,
+    changes: { ...dueBike.changes, storageSessions },
+  });
 
   await pressButton('Yes, back on the road');
 

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import type { AppointmentDetails } from '@/hooks/appointments/useAppointmentDetails';
+import { useFormatters } from '@/hooks/common/useFormatters';
+
+import { APPOINTMENT_APPEARANCE } from './appointmentAppearance';
+import { NoEmailBanner } from './NoEmailBanner';
+
+export function AppointmentStatusBanner({
+  details,
+}: {
+  details: AppointmentDetails;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { appointment, status, shop, shopName } = details;
+  const appearance = APPOINTMENT_APPEARANCE[status];
+
+  if (status === 'confirmed') {
+    const title = appointment.scheduledAt
+      ? formatDate(new Date(appointment.scheduledAt), 'dateTime')
+      : t('appointments.status.confirmed');
+    return (
+      <Banner
+        {...appearance}
+        title={title}
+        message={t('appointments.detail.confirmedMessage', { shop: shopName })}
+      />
+    );
+  }
+  if (status !== 'sent' && !shop?.email) return <NoEmailBanner phone={shop?.phone ?? ''} />;
+  return (
+    <Banner
+      {...appearance}
+      title={t(`appointments.detail.${status}Title`)}
+      message={t(`appointments.detail.${status}Message`)}
+    />
+  );
+}
