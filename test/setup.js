@@ -13,6 +13,8 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `tappet://${path}`,
 }));
+// jest-expo presents itself as Expo Go, which lacks modules that a release build has.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-calendar', () => require('./mocks/expoCalendar').expoCalendarMock);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./mocks/expoSecureStore').expoSecureStoreMock);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { buildBike } from '../../test/builders';
 import { getVisibleText, openSignedIn } from '../support/fixtures';
 import { defineScene } from '../support/scenes';
 
@@ -31,4 +32,15 @@ defineScene('sync-offline', async (page) => {
 defineScene('missing-record', async (page) => {
   await openSignedIn(page, { path: '/garage/00000000-0000-4000-8000-000000000000' });
   await page.getByText("This isn't here anymore").waitFor();
+});
+
+defineScene('sync-rejected', async (page) => {
+  const bike = buildBike();
+  const path = `/garage/${bike.id}/repair?status=done`;
+  await openSignedIn(page, { changes: { bikes: [bike] }, path, today: '2099-01-01' });
+  await page.getByRole('textbox', { name: 'Title' }).fill('Fork seals');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: '1 change needs your attention' }).click();
+  await page.getByText('Not accepted').waitFor();
 });

@@ -15,9 +15,17 @@ export interface SignedInOptions extends OpenOptions {
   account?: TestAccount;
 }
 
+const pagesWithAllScreens = new WeakSet<Page>();
+
 /** Opens the app without a session, with the browser's clock at 16:00 UTC on `today`. */
 export async function openSignedOut(page: Page, { path = '/', today = TODAY }: OpenOptions = {}) {
   await page.context().clock.setSystemTime(`${today}T16:00:00Z`);
+  page.on('request', (request) => {
+    if (request.isNavigationRequest()) pagesWithAllScreens.delete(page);
+  });
+  page.on('requestfinished', (request) => {
+    if (request.url().includes('deferredScreens')) pagesWithAllScreens.add(page);
+  });
   await page.goto(path);
 }
 
@@ -39,13 +47,7 @@ export async function openSignedIn(
 
 /** Waits until the page holds the code of every screen, as it must before going offline. */
 export async function waitForAllScreens(page: Page) {
-  await expect
-    .poll(async () => {
-      const requests = await page.requests();
-      const request = requests.findLast((candidate) => candidate.url().includes('deferredScreens'));
-      return (await (await request?.response())?.finished()) === null;
-    })
-    .toBe(true);
+  await expect.poll(() => pagesWithAllScreens.has(page)).toBe(true);
 }
 
 /** Finds text on the visible screen. The screens under it in the stack stay in the document. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ export function AppointmentStatusBanner({
   details: AppointmentDetails;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { appointment, status, shop, shopName } = details;
   const appearance = APPOINTMENT_APPEARANCE[status];
@@ -31,11 +33,16 @@ export function AppointmentStatusBanner({
     );
   }
   if (status !== 'sent' && !shop?.email) return <NoEmailBanner phone={shop?.phone ?? ''} />;
+  const editShopAction = {
+    label: t('shops.edit'),
+    onPress: () => navigation.navigate('ShopEditor', { shopId: shop?.id }),
+  };
   return (
     <Banner
       {...appearance}
       title={t(`appointments.detail.${status}Title`)}
       message={t(`appointments.detail.${status}Message`)}
+      action={status === 'failed' ? editShopAction : undefined}
     />
   );
 }

@@ -6,7 +6,6 @@ import { PreferredDateFields } from '@/components/appointments/PreferredDateFiel
 import { RequestedJobsField } from '@/components/appointments/RequestedJobsField';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { FieldRow } from '@/components/form/FieldLayout';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Select } from '@/components/form/Select';
 import { SelectField } from '@/components/form/SelectField';
@@ -87,30 +86,29 @@ function RequestForm({
     <FormScreen
       form={form}
       title={t('appointments.request')}
+      subtitle={getBikeName(findStatus(form.values.bikeId).bike)}
       submitLabel={t(isByPhone ? 'appointments.form.save' : 'appointments.form.preview')}
     >
-      <FieldRow>
-        <SelectField
-          name="shopId"
-          label={t('appointments.form.shop')}
-          options={options.shops.map(({ id, name }) => ({ value: id, label: name }))}
+      <SelectField
+        name="shopId"
+        label={t('appointments.form.shop')}
+        options={options.shops.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      {!options.appointment && statuses.length > 1 && (
+        <Select
+          label={t('appointments.form.bike')}
+          value={form.values.bikeId}
+          options={statuses.map(({ bike }) => ({
+            value: bike.id,
+            label: getBikeName(bike),
+            description: getBikeModelName(bike),
+          }))}
+          onChange={(bikeId) =>
+            form.setValues({ ...form.values, bikeId, jobIds: listDueJobIds(findStatus(bikeId)) })
+          }
         />
-        {/* The server does not move a saved record to another bike. */}
-        {!options.appointment && (
-          <Select
-            label={t('appointments.form.bike')}
-            value={form.values.bikeId}
-            options={statuses.map(({ bike }) => ({
-              value: bike.id,
-              label: getBikeName(bike),
-              description: getBikeModelName(bike),
-            }))}
-            onChange={(bikeId) =>
-              form.setValues({ ...form.values, bikeId, jobIds: listDueJobIds(findStatus(bikeId)) })
-            }
-          />
-        )}
-      </FieldRow>
+      )}
+
       {isByPhone && <NoEmailBanner phone={shop.phone} />}
       <PreferredDateFields />
       <RequestedJobsField key={form.values.bikeId} status={findStatus(form.values.bikeId)} />
