@@ -5,4 +5,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
+// In development Metro serves PUBLIC_URL, but unsubscribe links are pages of the API server.
+config.server.enhanceMiddleware = (middleware) => (request, response, next) => {
+  if (!request.url.startsWith('/unsubscribe/')) return middleware(request, response, next);
+  response.writeHead(307, { Location: process.env.DEV_API_URL + request.url }).end();
+};
+
 module.exports = config;

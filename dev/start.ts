@@ -22,7 +22,7 @@ async function startDevelopment(): Promise<void> {
     cwd: __dirname,
     stdio: 'inherit',
     // Metro cannot serve a lazy chunk whose source lies outside this directory.
-    env: { ...process.env, EXPO_NO_METRO_LAZY: '1' },
+    env: { ...process.env, EXPO_NO_METRO_LAZY: '1', DEV_API_URL: server.apiUrl },
   });
   metro.on('exit', () => void server.stop());
   void server.exit.then(() => metro.kill());
