@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode/utf8"
 )
 
 const (
@@ -13,8 +14,8 @@ const (
 	maxRowCount = 10
 	// maxPreviewLength, in characters, fits an inbox preview and the payload limit of a push.
 	maxPreviewLength = 160
-	// maxButtonLength, in characters, fits one line on a phone.
-	maxButtonLength = 28
+	// maxButtonNameLength, in characters, fits one line of a button on a phone.
+	maxButtonNameLength = 18
 )
 
 // digest is the text of one day's reminders, shared by the email and the push.
@@ -58,7 +59,7 @@ func buildDigest(reminders []reminder, today time.Time, publicURL string) digest
 				Name:        reminder.bike.getName(),
 				Description: describeBike(reminder.bike, reminder.meters),
 				URL:         publicURL + "/garage/" + reminder.bikeID,
-				ButtonLabel: truncateText("Open "+reminder.bike.getName(), maxButtonLength),
+				ButtonLabel: formatButtonLabel(reminder.bike.getName()),
 			}
 			result.Bikes = append(result.Bikes, section)
 		}
@@ -101,6 +102,13 @@ func formatPreview(sections []*bikeSection) string {
 		}
 	}
 	return truncateText(strings.Join(sentences, " "), maxPreviewLength)
+}
+
+func formatButtonLabel(bikeName string) string {
+	if utf8.RuneCountInString(bikeName) > maxButtonNameLength {
+		return "Open in Tappet"
+	}
+	return "Open " + bikeName
 }
 
 func (r reminder) getJobName() string {

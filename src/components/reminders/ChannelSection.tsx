@@ -5,6 +5,7 @@ import { CardList } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
 import { useUser } from '@/hooks/data/useUser';
 import type { ReminderSettings } from '@/hooks/reminders/useReminderSettings';
 
@@ -35,10 +36,13 @@ export function ChannelSection({ settings }: { settings: ReminderSettings }): Re
         <SwitchRow
           leading={<IconTile name="mail" size={40} />}
           title={t('reminders.channels.email')}
-          subtitle={email}
           isOn={preferences.email}
           onChange={(isOn) => updatePreferences({ email: isOn })}
-        />
+        >
+          <Text variant="detail" tone="neutral" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+        </SwitchRow>
       </CardList>
       {preferences.push && permission === 'requestable' && <OfferBanner settings={settings} />}
       {preferences.push && permission === 'denied' && <DenialBanner settings={settings} />}

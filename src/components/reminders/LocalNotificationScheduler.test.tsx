@@ -13,6 +13,7 @@ import {
 import { getPushes, pushPreferences, runReminderJob } from '@test/reminders';
 import { pressAlertButton, renderApp } from '@test/renderApp';
 import * as authApi from '@/services/api/auth';
+import { permissionState } from '@/services/notifications/permissionState';
 
 afterEach(resetNotificationCenter);
 
@@ -72,7 +73,7 @@ test('a dismissed banner stays away after a restart', async () => {
   app.restart();
 
   await screen.findByText('Daily');
-  await act(async () => {});
+  await waitFor(() => expect(permissionState.getState().permission).toBe('requestable'));
   expect(screen.queryByText('Never miss a service')).toBeNull();
 });
 

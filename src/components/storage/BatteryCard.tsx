@@ -9,6 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { countDaysBetween } from '@/domain/dates';
+import { getChargeLevel } from '@/domain/storage/battery';
 import { useBikeStatus } from '@/hooks/bikes/useBikeStatus';
 import { useToday } from '@/hooks/common/useToday';
 import { useStorageText } from '@/hooks/storage/useStorageText';
@@ -27,6 +28,9 @@ export function BatteryCard({ bike, lastCheck, onLog }: BatteryCardProps): React
   const { dueDate, isDue } = useBikeStatus(bike).nextCheckIn;
   const count = countDaysBetween(useToday(), dueDate);
 
+  const lastLevel = getChargeLevel(lastCheck?.voltage ?? null, bike);
+  const needsAttention = isDue || lastLevel === 'low' || lastLevel === 'flat';
+
   function describeLastCheck(): string {
     if (!lastCheck) return t('storage.battery.noChecks');
     const date = formatDay(lastCheck.date);
@@ -40,8 +44,8 @@ export function BatteryCard({ bike, lastCheck, onLog }: BatteryCardProps): React
       <Column gap="md">
         <Row gap="md">
           <IconTile
-            name={isDue ? 'battery-alert' : 'battery-charging-full'}
-            tone={isDue ? 'due_soon' : 'ok'}
+            name={needsAttention ? 'battery-alert' : 'battery-charging-full'}
+            tone={needsAttention ? 'due_soon' : 'ok'}
           />
           <View style={styles.texts}>
             <Heading variant="bodyStrong">
