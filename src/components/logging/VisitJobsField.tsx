@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/Card';
@@ -6,7 +6,6 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { extendVisibleIds, type VisitJob } from '@/domain/logging/visitJobs';
-import { useFormField } from '@/hooks/forms/useFormField';
 import type { Bike } from '@/types/records';
 
 import { VisitJobRow } from './VisitJobRow';
@@ -14,12 +13,13 @@ import { VisitJobRow } from './VisitJobRow';
 interface VisitJobsFieldProps {
   bike: Bike;
   visitJobs: readonly VisitJob[];
+  jobIds: readonly string[];
+  onChange(jobIds: string[]): void;
 }
 
-/** The checklist of the form's `jobIds`. */
-export function VisitJobsField({ bike, visitJobs }: VisitJobsFieldProps): ReactElement {
+/** The checklist of jobs done. It is memoized, so that typing in another field skips its rows. */
+export const VisitJobsField = memo(function VisitJobsField({ bike, visitJobs, jobIds, onChange }: VisitJobsFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value: jobIds, setValue: setJobIds } = useFormField<string[]>('jobIds');
   const [shownIds, setShownIds] = useState<readonly string[]>([]);
   const visibleIds = extendVisibleIds(shownIds, visitJobs, false);
   if (visibleIds.length > shownIds.length) setShownIds(visibleIds);
@@ -30,7 +30,7 @@ export function VisitJobsField({ bike, visitJobs }: VisitJobsFieldProps): ReactE
   const hiddenCount = visitJobs.length - visibleJobs.length;
 
   function setIsChecked(jobId: string, isChecked: boolean): void {
-    setJobIds(isChecked ? [...jobIds, jobId] : jobIds.filter((id) => id !== jobId));
+    onChange(isChecked ? [...jobIds, jobId] : jobIds.filter((id) => id !== jobId));
   }
 
   return (
@@ -56,4 +56,4 @@ export function VisitJobsField({ bike, visitJobs }: VisitJobsFieldProps): ReactE
       </CardList>
     </Section>
   );
-}
+});

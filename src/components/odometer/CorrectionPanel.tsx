@@ -30,11 +30,11 @@ export function CorrectionPanel(props: CorrectionPanelProps): ReactElement {
   const { bike, meter, entry, maximumValue, description, onSubmit, onBack, onClose } = props;
   const { t } = useTranslation();
   const { formatMeterValue } = useJobText(bike);
-  const { createSchema, toText } = useMeterFields(bike);
+  const { schemas, toText } = useMeterFields(bike);
   const form = useForm({
     initialValues: { correctedValue: toText(meter, maximumValue) },
     schema: object({
-      correctedValue: createSchema(meter)
+      correctedValue: schemas[meter]
         .required(t('odometer.valueRequired'))
         .max(
           toDisplayValue(meter, maximumValue, bike),

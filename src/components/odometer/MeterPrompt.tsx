@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SheetPanel } from '@/components/SheetPanel';
+import { Text } from '@/components/Text';
 import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useJobText } from '@/hooks/jobs/useJobText';
 import type { MeterQuestion } from '@/hooks/odometer/useMeterReview';
+import { spacing } from '@/theme/tokens';
 
 import { LowerValuePrompt } from './LowerValuePrompt';
 import { PromptMessage } from './PromptMessage';
@@ -39,6 +42,10 @@ export function MeterPrompt({ question }: { question: MeterQuestion }): ReactEle
           <>
             <Button label={t('odometer.jump.confirm')} onPress={acceptIssue} />
             <Button variant="secondary" label={t('odometer.jump.cancel')} onPress={onCancel} />
+            {/* It lifts the confirmation above the Save button, out of reach of a double tap. */}
+            <Text variant="detail" tone="neutral" isCentered style={styles.footnote}>
+              {t('odometer.jump.footnote')}
+            </Text>
           </>
         }
       >
@@ -68,3 +75,5 @@ export function MeterPrompt({ question }: { question: MeterQuestion }): ReactEle
     </SheetPanel>
   );
 }
+
+const styles = StyleSheet.create({ footnote: { paddingVertical: spacing.lg } });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { isCalendarDate } from '@/domain/dates';
 import type { JobLog } from '@/domain/lastDone';
@@ -52,7 +52,7 @@ export function useLogForm(
   const preferences = usePreferences();
   const saveChanges = useSaveChanges();
   const { formatInput } = useFormatters();
-  const { createSchema, toTexts } = useMeterFields(bike);
+  const { schemas, toTexts } = useMeterFields(bike);
   const { records, meters } = useMeterRecords(bike);
   const { question, reviewEntry } = useMeterReview(records);
   const draft = useLogDraft(bike, log, sources);
@@ -89,7 +89,7 @@ export function useLogForm(
   });
 
   function parseValue(meter: Meter): number | null {
-    const schema = createSchema(meter);
+    const schema = schemas[meter];
     const text = form.values[METER_FIELDS[meter].value];
     return schema.isValidSync(text) ? schema.cast(text) : null;
   }
@@ -98,10 +98,12 @@ export function useLogForm(
   const { odometer, engineHours } = toStoredValues(bike, typedValues, draft);
   const date = isCalendarDate(form.values.date) ? form.values.date : today;
   const { jobIds } = form.values;
+  // A save changes the records just before the form closes, and must not wait for this list.
+  const deferredRecords = useDeferredValue(records);
   const visitJobs = useMemo(() => {
     const visit: JobLog = { createdAt: draft.createdAt, date, odometer, engineHours, jobIds };
-    return listVisitJobs(withoutEntry(records, draft.id), visit, preferences, draft.jobIds);
-  }, [records, preferences, draft, date, odometer, engineHours, jobIds]);
+    return listVisitJobs(withoutEntry(deferredRecords, draft.id), visit, preferences, draft.jobIds);
+  }, [deferredRecords, preferences, draft, date, odometer, engineHours, jobIds]);
 
   function handleDateChange(nextDate: string): void {
     const isToday = nextDate === today;

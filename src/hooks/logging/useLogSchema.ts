@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { array, boolean, mixed, object, type ObjectSchema, string } from 'yup';
 
 import type { Place } from '@/domain/logging/places';
-import { type Meter, METER_FIELDS } from '@/domain/odometer';
+import type { Meter } from '@/domain/odometer';
 import type { MeterValues } from '@/domain/readings/meterValues';
 import { useToday } from '@/hooks/common/useToday';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
@@ -19,32 +20,33 @@ export function useLogSchema(bike: Bike, currentValues: MeterValues): ObjectSche
   const { t } = useTranslation();
   const today = useToday();
   const fields = useFieldSchemas();
-  const { createSchema } = useMeterFields(bike);
+  const { schemas } = useMeterFields(bike);
+  const { odometer, engineHours } = currentValues;
 
-  const createValueSchema = (meter: Meter) =>
-    createSchema(meter).test(
-      'requiredToday',
-      t(`odometer.${meter}.required`),
-      (value, { parent }) =>
-        value !== null ||
-        parent.date !== today ||
-        currentValues[METER_FIELDS[meter].value] === null,
-    );
+  return useMemo(() => {
+    const hasValue = { distance: odometer !== null, hours: engineHours !== null };
+    const createValueSchema = (meter: Meter) =>
+      schemas[meter].test(
+        'requiredToday',
+        t(`odometer.${meter}.required`),
+        (value, { parent }) => value !== null || parent.date !== today || !hasValue[meter],
+      );
 
-  return object({
-    date: fields.pastDate.required(t('common.validation.date')),
-    odometer: createValueSchema('distance'),
-    engineHours: createValueSchema('hours'),
-    jobIds: array(string().required()).required(),
-    title: fields.name.test(
-      'anyWork',
-      t('history.form.workRequired'),
-      (title, { parent }) => title !== '' || parent.jobIds.length > 0,
-    ),
-    cost: fields.amount,
-    currency: string().required(),
-    place: mixed<Place>().required(),
-    notes: fields.note,
-    privateNotes: boolean().required(),
-  });
+    return object({
+      date: fields.pastDate.required(t('common.validation.date')),
+      odometer: createValueSchema('distance'),
+      engineHours: createValueSchema('hours'),
+      jobIds: array(string().required()).required(),
+      title: fields.name.test(
+        'anyWork',
+        t('history.form.workRequired'),
+        (title, { parent }) => title !== '' || parent.jobIds.length > 0,
+      ),
+      cost: fields.amount,
+      currency: string().required(),
+      place: mixed<Place>().required(),
+      notes: fields.note,
+      privateNotes: boolean().required(),
+    });
+  }, [t, today, fields, schemas, odometer, engineHours]);
 }

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { getTrackedMeters, type Meter } from '@/domain/odometer';
 import {
   getMaximumDisplayValue,
@@ -12,8 +14,8 @@ import type { Bike } from '@/types/records';
 export type MeterTexts = Record<keyof MeterValues, string>;
 
 export interface MeterFields {
-  /** Parses a typed value. The result is in the display unit. */
-  createSchema(meter: Meter): FieldSchemas['odometer'];
+  /** They parse a typed value. The result is in the display unit. */
+  schemas: Record<Meter, FieldSchemas['odometer']>;
   /** The initial text of a field. It is empty for a meter that the bike does not track. */
   toText(meter: Meter, storedValue: number | null): string;
   toTexts(storedValues: MeterValues): MeterTexts;
@@ -23,21 +25,22 @@ export function useMeterFields(bike: Bike): MeterFields {
   const { createNumber } = useFieldSchemas();
   const { formatInput } = useFormatters();
 
-  function toText(meter: Meter, storedValue: number | null): string {
-    if (storedValue === null || !getTrackedMeters(bike).includes(meter)) return '';
-    return formatInput(toDisplayValue(meter, storedValue, bike));
-  }
+  return useMemo(() => {
+    const createSchema = (meter: Meter, decimalCount: number) =>
+      createNumber({ max: getMaximumDisplayValue(meter, bike), decimalCount });
 
-  return {
-    createSchema: (meter) =>
-      createNumber({
-        max: getMaximumDisplayValue(meter, bike),
-        decimalCount: meter === 'hours' ? 1 : 0,
+    function toText(meter: Meter, storedValue: number | null): string {
+      if (storedValue === null || !getTrackedMeters(bike).includes(meter)) return '';
+      return formatInput(toDisplayValue(meter, storedValue, bike));
+    }
+
+    return {
+      schemas: { distance: createSchema('distance', 0), hours: createSchema('hours', 1) },
+      toText,
+      toTexts: ({ odometer, engineHours }) => ({
+        odometer: toText('distance', odometer),
+        engineHours: toText('hours', engineHours),
       }),
-    toText,
-    toTexts: ({ odometer, engineHours }) => ({
-      odometer: toText('distance', odometer),
-      engineHours: toText('hours', engineHours),
-    }),
-  };
+    };
+  }, [bike, createNumber, formatInput]);
 }

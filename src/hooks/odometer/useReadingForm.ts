@@ -26,12 +26,12 @@ export function useReadingForm(
   const { t } = useTranslation();
   const { bike } = records;
   const { pastDate } = useFieldSchemas();
-  const { createSchema, toTexts } = useMeterFields(bike);
+  const { schemas, toTexts } = useMeterFields(bike);
   const { question, reviewEntry } = useMeterReview(records);
   const saveChanges = useSaveChanges();
 
   const createValueSchema = (meter: Meter) =>
-    createSchema(meter).test(
+    schemas[meter].test(
       'anyValue',
       t(`odometer.${meter}.required`),
       (_value, { parent }) =>

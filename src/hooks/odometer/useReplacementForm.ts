@@ -47,13 +47,13 @@ export function useReplacementForm(options: ReplacementFormOptions): Replacement
   const { formatDate } = useFormatters();
   const { formatMeterValue } = useJobText(bike);
   const { pastDate } = useFieldSchemas();
-  const { createSchema, toText } = useMeterFields(bike);
+  const { schemas, toText } = useMeterFields(bike);
   const stored = findReplacement(reading);
   const otherRecords = withoutEntry(records, reading.id);
   const findLastValue = (date: CalendarDate) =>
     findDashValueBefore(otherRecords, meter, { date, createdAt: reading.createdAt });
 
-  const valueSchema = createSchema(meter).required(t('odometer.valueRequired'));
+  const valueSchema = schemas[meter].required(t('odometer.valueRequired'));
   const schema = object({
     date: pastDate.required(t('common.validation.date')).test('order', (date, { createError }) => {
       if (!issue || !date || date >= issue.lastReadingDate) return true;

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/form/DateField';
@@ -65,7 +65,9 @@ function LogServiceForm(options: LogFormOptions) {
       navigation.dispatch(StackActions.popTo('BikeDetail', { bikeId: bike.id }, { merge: true }));
     showSuccess(t('history.form.saved'));
   });
-  const { date, privateNotes } = form.values;
+  const { values, setFieldValue } = form;
+  const { date, jobIds, privateNotes } = values;
+  const setJobIds = useCallback((ids: string[]) => void setFieldValue('jobIds', ids), [setFieldValue]);
   const title = t(log ? 'history.form.editTitle' : 'history.logService');
 
   async function deleteAfterConfirmation(logId: string): Promise<void> {
@@ -113,7 +115,7 @@ function LogServiceForm(options: LogFormOptions) {
           />
         ))}
       </FieldRow>
-      {visitJobs.length > 0 && <VisitJobsField bike={bike} visitJobs={visitJobs} />}
+      {visitJobs.length > 0 && <VisitJobsField bike={bike} visitJobs={visitJobs} jobIds={jobIds} onChange={setJobIds} />}
       <TextField
         name="title"
         label={t(visitJobs.length > 0 ? 'history.form.otherWork' : 'history.form.onlyWork')}

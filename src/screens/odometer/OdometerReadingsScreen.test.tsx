@@ -53,7 +53,7 @@ test('adds a past replacement, from the last reading before its date', async () 
   dueBike.changes.odometerReadings.push(reading);
   await openReadings(dueBike);
 
-  await pressButton(/Record a new odometer/);
+  await pressButton(/Replaced the odometer/);
   await pickDate('Replaced on', '2026-06-01');
   await pressButton('Save replacement');
 
