@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,10 +28,10 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <KeyboardAvoidingView
-      role={isFocused ? 'main' : undefined}
+      // On the web the role selects the element type, so changing it would remount the screen.
+      role="main"
       behavior="padding"
       // The keyboard covers the bottom inset, which the content already reserves.
       keyboardVerticalOffset={-bottom}
