@@ -1,5 +1,5 @@
 import { buildBike, buildJob, buildOdometerReading } from '../test/builders';
-import { openReview } from './support/bikeForm';
+import { fillBikeForm, openReview } from './support/bikeForm';
 import { expect, getVisibleText, openSignedIn, test, waitForAllScreens } from './support/fixtures';
 
 const MT_07 = { make: 'yamaha', model: 'mt07', year: '2021', odometer: '400' };
@@ -53,17 +53,13 @@ test('acceptance 12: switching to kilometers shows 6,000 mi as 9,656 km', async 
 test("adds a bike with its manual's schedule offline, from the cache, in three taps", async ({
   page,
 }) => {
-  const catalogResponse = page.waitForResponse('**/schedules');
-  const account = await openSignedIn(page);
-  await (await catalogResponse).finished();
-  await pressButton(page, 'Add your first bike');
-  await page.getByRole('textbox', { name: 'Make' }).fill('Yamaha');
-  await page.getByRole('textbox', { name: 'Model' }).focus();
-  await page.getByRole('button', { name: 'MT-07' }).waitFor();
+  const account = await openSignedIn(page, { path: '/add-bike' });
+  await fillBikeForm(page, MT_07);
+  await page.getByText("We have Yamaha's schedule").waitFor();
   await page.route('**/schedules', (route) => route.abort());
   await page.goto('/');
-  await waitForAllScreens(page);
   await page.getByText('Add your first bike').waitFor();
+  await waitForAllScreens(page);
   await page.context().setOffline(true);
   const getTapCount = await countTaps(page);
 
