@@ -118,6 +118,8 @@ defineScene('trip', async (page) => {
 defineScene('trip-clear', async (page) => {
   await openBike(page, buildStoredBike(), 'Where to?', '/trip');
   await page.getByLabel('Trip distance').fill('300');
+  await page.getByText('Nothing due so far').waitFor();
+  await page.getByLabel('Back on').fill('2026-06-20');
   await page.getByText("You're good to go").waitFor();
 });
 

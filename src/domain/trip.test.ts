@@ -50,3 +50,10 @@ it.each([
 
   expect(plan.duringTrip[0].occurrenceCount).toBe(expected);
 });
+
+it.each([
+  [{ distance: 100 }, true],
+  [{ distance: 100, returnDate: '2026-06-20' }, false],
+])('with a distance and time job, hasUncheckedLimits for %j is %s', (trip, expected) => {
+  expect(planJobs([{}], trip).hasUncheckedLimits).toBe(expected);
+});

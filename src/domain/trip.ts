@@ -21,6 +21,8 @@ export interface TripPlan {
   beforeTrip: JobDue[];
   /** Jobs in the order in which the trip reaches them, those that come due by date last. */
   duringTrip: TripJob[];
+  /** Whether a job has a limit that `trip` gives no value for. */
+  hasUncheckedLimits: boolean;
 }
 
 function isLimitReached(limit: DueLimit, trip: Trip): boolean {
@@ -51,6 +53,10 @@ function isDueBeforeTrip(due: JobDue): boolean {
   return due.status === 'overdue' || due.isUnsure;
 }
 
+function isLimitChecked(limit: DueLimit, trip: Trip): boolean {
+  return trip[limit.kind === 'time' ? 'returnDate' : limit.kind] !== null;
+}
+
 export function planTrip(activeJobs: readonly JobDue[], trip: Trip): TripPlan {
   return {
     beforeTrip: activeJobs.filter(isDueBeforeTrip),
@@ -58,5 +64,8 @@ export function planTrip(activeJobs: readonly JobDue[], trip: Trip): TripPlan {
       .filter((due) => !isDueBeforeTrip(due))
       .flatMap((due) => findTripJob(due, trip) ?? [])
       .sort((first, second) => getSortKey(first.limit, trip) - getSortKey(second.limit, trip)),
+    hasUncheckedLimits: activeJobs
+      .flatMap(listLimits)
+      .some((limit) => !isLimitChecked(limit, trip)),
   };
 }

@@ -38,7 +38,7 @@ export function TripResults({ bike, plan }: { bike: Bike; plan: TripPlan }): Rea
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatAmount, formatRemainder } = useJobText(bike);
-  const { beforeTrip, duringTrip } = plan;
+  const { beforeTrip, duringTrip, hasUncheckedLimits: isPartial } = plan;
   const jobCount = beforeTrip.length + duringTrip.length;
 
   function formatTripPoint(limit: DueLimit): string {
@@ -51,10 +51,10 @@ export function TripResults({ bike, plan }: { bike: Bike; plan: TripPlan }): Rea
     return (
       <EmptyState
         isCompact
-        icon="check-circle"
-        tone="ok"
-        title={t('jobs.trip.clearTitle')}
-        message={t('jobs.trip.clearMessage')}
+        icon={isPartial ? 'map' : 'check-circle'}
+        tone={isPartial ? 'primary' : 'ok'}
+        title={t(isPartial ? 'jobs.trip.partialTitle' : 'jobs.trip.clearTitle')}
+        message={t(isPartial ? 'jobs.trip.partialMessage' : 'jobs.trip.clearMessage')}
       />
     );
   }

@@ -117,6 +117,8 @@ export const jobs = {
     emptyMessage: 'Enter how much you will ride or when you are back, and see what comes due.',
     clearTitle: "You're good to go",
     clearMessage: 'Nothing comes due on this trip.',
+    partialTitle: 'Nothing due so far',
+    partialMessage: 'Fill in the rest of the trip to check every job.',
     summary_one: '{{count}} job to plan for',
     summary_other: '{{count}} jobs to plan for',
     summaryMessage: 'Do what you can before you leave, and pack for the rest.',

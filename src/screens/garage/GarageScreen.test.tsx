@@ -1,7 +1,7 @@
 import { buildBikeChanges, buildDailyBike, buildStoredBike, mergeChanges } from '@test/garages';
 import { renderApp } from '@test/renderApp';
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, RefreshControl } from 'react-native';
 
 test('offers the first bike only after the first sync', async () => {
   await renderApp();
@@ -19,6 +19,16 @@ test('loads the garage once the connection returns after a failed first sync', a
   await app.setOffline(false);
 
   expect(await screen.findByText('2021 Yamaha MT-07')).toBeOnTheScreen();
+});
+
+test('reports a pull to refresh that cannot reach the server', async () => {
+  const app = await renderApp({ changes: buildDailyBike() });
+  await screen.findByText('2021 Yamaha MT-07');
+  await app.setOffline(true);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
 
 test('leaves an archived bike out of the counts', async () => {

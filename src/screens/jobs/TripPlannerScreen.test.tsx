@@ -4,7 +4,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 /** The bike is stored in miles and shown in kilometers. Its only job is due in 9,656 km. */
 async function enterTripDistance(text) {
-  const changes = buildBikeChanges({ bike: { displayUnit: 'km' } });
+  const changes = buildBikeChanges({
+    bike: { displayUnit: 'km' },
+    jobs: [{ monthInterval: null }],
+  });
   await renderApp({ changes, path: `/garage/${changes.bikes[0].id}/trip` });
   fireEvent.changeText(await screen.findByLabelText('Trip distance'), text);
 }
