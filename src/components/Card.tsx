@@ -32,15 +32,21 @@ export function CardList({ children, style, ...props }: ViewProps): ReactElement
 interface CardListItemProps {
   isFirst: boolean;
   isLast: boolean;
+  hasDivider?: boolean;
   children: ReactNode;
 }
 
 /** One row of a virtualized list. Consecutive items look like one CardList. */
-export function CardListItem({ isFirst, isLast, children }: CardListItemProps): ReactElement {
+export function CardListItem({
+  isFirst,
+  isLast,
+  hasDivider = !isFirst,
+  children,
+}: CardListItemProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.item, styles.rows, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
+      {hasDivider && <Divider />}
       {children}
     </View>
   );

@@ -21,6 +21,8 @@ const MAX_FONT_SCALE = 1.4;
 interface GradientHeaderProps {
   title: string;
   subtitle?: string;
+  /** Makes the title smaller and gives it three lines, for a name that must be read in full. */
+  isTitleLong?: boolean;
   /** Adds a back button and makes the title smaller. */
   onBack?(): void;
   actions?: ReactNode;
@@ -31,6 +33,7 @@ interface GradientHeaderProps {
 export function GradientHeader({
   title,
   subtitle,
+  isTitleLong = false,
   onBack,
   actions,
   width = 'wide',
@@ -39,6 +42,8 @@ export function GradientHeader({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const lineCount = onBack ? 1 : 2;
+  const rootVariant = isTitleLong ? 'title' : 'headline';
   return (
     <LinearGradient
       colors={colors.headerGradient}
@@ -62,9 +67,9 @@ export function GradientHeader({
           <View style={styles.titles}>
             <Heading
               level={1}
-              variant={onBack ? 'heading' : 'headline'}
+              variant={onBack ? 'heading' : rootVariant}
               color={headerColors.text}
-              numberOfLines={onBack ? 1 : 2}
+              numberOfLines={isTitleLong ? 3 : lineCount}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {title}
@@ -73,7 +78,7 @@ export function GradientHeader({
               <Text
                 variant="detail"
                 color={headerColors.textSecondary}
-                numberOfLines={onBack ? 1 : 2}
+                numberOfLines={lineCount}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {subtitle}

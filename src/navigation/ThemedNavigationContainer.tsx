@@ -34,7 +34,9 @@ export function ThemedNavigationContainer({
     <NavigationContainer
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
     >
       {children}
     </NavigationContainer>
