@@ -6,6 +6,8 @@ import (
 	"log/slog"
 
 	"github.com/robfig/cron/v3"
+
+	"tappet/server/internal/store"
 )
 
 type scheduledJob struct {
@@ -17,8 +19,10 @@ type scheduledJob struct {
 
 // listScheduledJobs returns the jobs that every instance runs, so each must tolerate a parallel run.
 func (a *App) listScheduledJobs() []scheduledJob {
+	deleteOldCommits := func(ctx context.Context) error { return store.DeleteOldCommits(ctx, a.API.DB) }
 	return []scheduledJob{
 		{name: "delete expired rows", schedule: "17 * * * *", run: a.API.Auth.DeleteExpired},
+		{name: "delete old commits", schedule: "47 * * * *", run: deleteOldCommits},
 		{name: "send reminders", schedule: "*/5 * * * *", run: a.Reminders.Run},
 	}
 }

@@ -65,7 +65,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	db, now := s.db.WithContext(ctx), s.getCurrentTime()
 
 	var expiresAt time.Time
-	err := db.Raw("SELECT expires_at FROM sessions WHERE id = ? AND user_id = ?", session.ID, session.UserID).Row().Scan(&expiresAt)
+	err := db.Raw("SELECT expires_at FROM sessions WHERE id = ? AND user_id = ?", session.ID.String(), session.UserID.String()).Row().Scan(&expiresAt)
 	switch {
 	case errors.Is(err, sql.ErrNoRows):
 		return Session{}, s.explainMissingRow(ctx, session.UserID)

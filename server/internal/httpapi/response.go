@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"errors"
 	"fmt"
 	"net/http"
 	"runtime/debug"
@@ -9,7 +10,10 @@ import (
 
 	"tappet/server/internal/api"
 	"tappet/server/internal/apperror"
+	"tappet/server/internal/database"
 )
+
+var errDatabaseUnavailable = apperror.New(api.ErrorCodeServiceUnavailable, "the database does not answer")
 
 // respond writes body as a 200 JSON response, unless err is set.
 func respond(c *gin.Context, body any, err error) {
@@ -31,6 +35,9 @@ func respondNoContent(c *gin.Context, err error) {
 
 // abortWithError ends the request and leaves its response to writeErrors.
 func abortWithError(c *gin.Context, err error) {
+	if database.IsUnavailable(err) {
+		err = errors.Join(err, errDatabaseUnavailable)
+	}
 	_ = c.Error(err)
 	c.Abort()
 }

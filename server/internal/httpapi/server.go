@@ -2,6 +2,7 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"log/slog"
 	"time"
@@ -9,14 +10,14 @@ import (
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
-	"tappet/server/internal/api"
-	"tappet/server/internal/apperror"
 	"tappet/server/internal/appointment"
 	"tappet/server/internal/auth"
 	"tappet/server/internal/catalog"
 	"tappet/server/internal/live"
 	"tappet/server/internal/webapp"
 )
+
+const healthCheckTimeout = 3 * time.Second
 
 // Server implements api.ServerInterface. Its handlers are grouped by area, one file each.
 type Server struct {
@@ -36,9 +37,11 @@ type Server struct {
 
 // GetHealth checks that the database answers.
 func (s *Server) GetHealth(c *gin.Context) {
-	err := s.DB.WithContext(c.Request.Context()).Exec("SELECT 1").Error
+	ctx, cancel := context.WithTimeout(c.Request.Context(), healthCheckTimeout)
+	defer cancel()
+	err := s.DB.WithContext(ctx).Exec("SELECT 1").Error
 	if err != nil {
-		err = errors.Join(apperror.New(api.ErrorCodeServiceUnavailable, "the database does not answer"), err)
+		err = errors.Join(errDatabaseUnavailable, err)
 	}
 	respondNoContent(c, err)
 }

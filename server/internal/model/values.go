@@ -100,8 +100,11 @@ func (ids *UUIDs) Scan(source any) error {
 }
 
 // Value implements driver.Valuer.
-func (ids UUIDs) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}", nil
+func (ids UUIDs) Value() (driver.Value, error) { return ids.String(), nil }
+
+// String returns the array literal.
+func (ids UUIDs) String() string {
+	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}"
 }
 
 func checkYear(instant time.Time) error {

@@ -29,10 +29,10 @@ func setDeliveryStatus(request *model.AppointmentRequest, deliveryStatus string)
 }
 
 // keepDeliveryStatuses replaces the status of pushed appointment requests with the server's own.
-func (a *lockedAccount) keepDeliveryStatuses(items []*pushItem) error {
+func (w *accountWriter) keepDeliveryStatuses(items []*pushItem) error {
 	var stored []model.AppointmentRequest
-	err := a.tx.Select("id", "delivery_status").
-		Find(&stored, "user_id = ? AND id = ANY(?)", a.userID, getItemIDs(items)).Error
+	err := w.db.Select("id", "delivery_status").
+		Find(&stored, "user_id = ? AND id = ANY(?)", w.userID, getItemIDs(items)).Error
 	if err != nil {
 		return err
 	}

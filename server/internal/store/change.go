@@ -13,6 +13,7 @@ import (
 type change struct {
 	ID        uuid.UUID       `json:"id"`
 	UserID    uuid.UUID       `json:"-"`
+	Number    int64           `json:"change_number"`
 	Entity    api.EntityName  `json:"entity"`
 	UpdatedAt model.Timestamp `json:"updated_at"`
 	IsDeleted bool            `json:"is_deleted"`

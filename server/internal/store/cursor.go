@@ -1,15 +1,20 @@
 package store
 
 import (
+	"context"
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"tappet/server/internal/api"
 	"tappet/server/internal/apperror"
 )
 
 const cursorFormat = "%d.%d.%s"
+
+// RetainedChangeCount bounds sync_commits. A device that is further behind pulls from the start.
+const RetainedChangeCount = 200_000
 
 var errCursorUnknown = apperror.New(api.ErrorCodeCursorUnknown, "since is not in the history of this database; pull from the start")
 
@@ -34,6 +39,15 @@ func parseCursor(text string) (cursor, error) {
 	}
 	parsed.commitToken = token.String()
 	return parsed, nil
+}
+
+// DeleteOldCommits removes the commits that are more than RetainedChangeCount changes old.
+func DeleteOldCommits(ctx context.Context, db *gorm.DB) error {
+	return db.WithContext(ctx).Exec(`
+		DELETE FROM sync_commits USING users
+		WHERE users.change_count > @count AND user_id = users.id AND change_number < users.change_count - @count`,
+		map[string]any{"count": RetainedChangeCount},
+	).Error
 }
 
 func (c cursor) String() string {

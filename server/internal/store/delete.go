@@ -16,12 +16,12 @@ const selectLoggedJobsSQL = `
 
 // applyDeletions deletes whatever the stored updatedAt. An unknown id also gets a tombstone,
 // because its record may still arrive from another device.
-func (a *lockedAccount) applyDeletions(target *entity, items []*pushItem, now model.Timestamp) error {
+func (w *accountWriter) applyDeletions(target *entity, items []*pushItem, now model.Timestamp) error {
 	if len(items) == 0 {
 		return nil
 	}
 	if target == jobs {
-		if err := a.deactivateLoggedJobs(items); err != nil {
+		if err := w.deactivateLoggedJobs(items); err != nil {
 			return err
 		}
 	}
@@ -30,23 +30,26 @@ func (a *lockedAccount) applyDeletions(target *entity, items []*pushItem, now mo
 		switch {
 		case item.result.Status == api.PushResultStatusSuperseded:
 			// deactivateLoggedJobs has handled it.
-		case a.isIDTaken(item.id, target.name):
+		case w.isIDTaken(item.id, target.name):
 			item.reject(ErrIDUnavailable)
 		default:
-			if err := a.addTombstone(target, item.id, item.updatedAt); err != nil {
+			if err := w.addTombstone(target, item.id, item.updatedAt); err != nil {
 				return err
 			}
 			item.result.Status = api.PushResultStatusApplied
 			deletedIDs = append(deletedIDs, item.id)
 		}
 	}
-	return a.deleteRows(target, deletedIDs, now)
+	return w.deleteRows(target, deletedIDs, now)
 }
 
 // deactivateLoggedJobs supersedes the deletion of each job that a log lists, to keep its history.
-func (a *lockedAccount) deactivateLoggedJobs(items []*pushItem) error {
+func (w *accountWriter) deactivateLoggedJobs(items []*pushItem) error {
+	if err := w.flushRows(); err != nil {
+		return err
+	}
 	var loggedJobs []*model.MaintenanceJob
-	if err := a.tx.Raw(selectLoggedJobsSQL, a.userID, getItemIDs(items), a.userID).Find(&loggedJobs).Error; err != nil {
+	if err := w.db.Raw(selectLoggedJobsSQL, w.userID, getItemIDs(items), w.userID).Find(&loggedJobs).Error; err != nil {
 		return err
 	}
 	records := make([]model.Synced, len(loggedJobs))
@@ -60,63 +63,66 @@ func (a *lockedAccount) deactivateLoggedJobs(items []*pushItem) error {
 		}
 		records[index] = job
 	}
-	return a.saveRecords(jobs, records...)
+	return w.saveRecords(jobs, records...)
 }
 
-func (a *lockedAccount) isDeleted(id uuid.UUID) bool {
-	return a.latest[id].IsDeleted
+func (w *accountWriter) isDeleted(id uuid.UUID) bool {
+	return w.latest[id].IsDeleted
 }
 
-func (a *lockedAccount) addTombstone(target *entity, id uuid.UUID, deletedAt model.Timestamp) error {
+func (w *accountWriter) addTombstone(target *entity, id uuid.UUID, deletedAt model.Timestamp) error {
 	tombstone, err := newTombstone(deletion{Entity: target.name, ID: id, UpdatedAt: deletedAt})
 	if err != nil {
 		return err
 	}
-	a.addChange(tombstone)
+	w.addChange(tombstone)
 	return nil
 }
 
 // deleteRecords deletes records whose parent is deleted.
-func (a *lockedAccount) deleteRecords(target *entity, ids model.UUIDs, now model.Timestamp) error {
+func (w *accountWriter) deleteRecords(target *entity, ids model.UUIDs, now model.Timestamp) error {
 	for _, id := range ids {
-		if err := a.addTombstone(target, id, now); err != nil {
+		if err := w.addTombstone(target, id, now); err != nil {
 			return err
 		}
 	}
-	return a.deleteRows(target, ids, now)
+	return w.deleteRows(target, ids, now)
 }
 
 // deleteRows removes the rows of ids, which have tombstones. It cascades here instead of in
 // PostgreSQL, so that the devices receive each deleted or changed child.
-func (a *lockedAccount) deleteRows(target *entity, ids model.UUIDs, now model.Timestamp) error {
+func (w *accountWriter) deleteRows(target *entity, ids model.UUIDs, now model.Timestamp) error {
 	if len(ids) == 0 {
 		return nil
+	}
+	if err := w.flushRows(); err != nil {
+		return err
 	}
 	for _, child := range slices.Backward(entities) {
 		for _, field := range child.references {
 			if field.parent != target.name {
 				continue
 			}
-			if err := a.detachChildren(child, field, ids, now); err != nil {
+			if err := w.detachChildren(child, field, ids, now); err != nil {
 				return err
 			}
 		}
 	}
-	result := a.tx.Exec("DELETE FROM "+target.table+" WHERE user_id = ? AND id = ANY(?)", a.userID, ids)
-	a.recordCount -= int(result.RowsAffected)
+	result := w.db.Exec("DELETE FROM "+target.table+" WHERE user_id = ? AND id = ANY(?)", w.userID, ids)
+	w.recordCount -= int(result.RowsAffected)
 	return result.Error
 }
 
 // detachChildren deletes the children that require one of parentIDs, or clears their reference.
 // A cleared child keeps its updatedAt, so that an edit that a device has queued still wins.
-func (a *lockedAccount) detachChildren(child *entity, field reference, parentIDs model.UUIDs, now model.Timestamp) error {
-	children := a.tx.Table(child.table).Where("user_id = ?", a.userID).Where(field.buildCondition(), parentIDs)
+func (w *accountWriter) detachChildren(child *entity, field reference, parentIDs model.UUIDs, now model.Timestamp) error {
+	children := w.db.Table(child.table).Where("user_id = ?", w.userID).Where(field.buildCondition(), parentIDs)
 	if field.isRequired() {
 		var childIDs []uuid.UUID
 		if err := children.Pluck("id", &childIDs).Error; err != nil {
 			return err
 		}
-		return a.deleteRecords(child, childIDs, now)
+		return w.deleteRecords(child, childIDs, now)
 	}
 	rows := reflect.New(reflect.SliceOf(child.modelType))
 	if err := children.Find(rows.Interface()).Error; err != nil {
@@ -125,8 +131,8 @@ func (a *lockedAccount) detachChildren(child *entity, field reference, parentIDs
 	var records []model.Synced
 	for _, row := range rows.Elem().Seq2() {
 		record := row.Addr().Interface().(model.Synced)
-		field.removeIDs(record, a.isDeleted)
+		field.removeIDs(record, w.isDeleted)
 		records = append(records, record)
 	}
-	return a.saveRecords(child, records...)
+	return w.saveRecords(child, records...)
 }

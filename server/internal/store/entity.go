@@ -85,8 +85,9 @@ func newEntity[Model, Wire any](name api.EntityName) *entity {
 	return described
 }
 
-// buildUpsertSQL returns a statement that takes a user id and a JSON array of wire records.
-// Its text does not depend on the record count, so PostgreSQL prepares it once per connection.
+// buildUpsertSQL returns a statement that takes a JSON array of wire records, and the user id from
+// a preceding WITH query, account. Its text does not depend on the record count, so PostgreSQL
+// prepares it once per connection.
 func buildUpsertSQL(target *entity) string {
 	var columns, definitions, assignments []string
 	for _, field := range target.fields {
@@ -99,7 +100,7 @@ func buildUpsertSQL(target *entity) string {
 	}
 	return fmt.Sprintf(`
 		INSERT INTO %s AS stored (user_id, %s)
-		SELECT ?::uuid, incoming.* FROM json_to_recordset(?::json) AS incoming (%s)
+		SELECT account.id, incoming.* FROM account, json_to_recordset(?::json) AS incoming (%s)
 		ON CONFLICT (id) DO UPDATE SET %s WHERE stored.user_id = excluded.user_id`,
 		target.table, strings.Join(columns, ", "), strings.Join(definitions, ", "), strings.Join(assignments, ", "))
 }

@@ -34,37 +34,45 @@ var (
 // changes a record between the reads of update and its calls of Save. Keep update short.
 func UpdateAccount(ctx context.Context, db *gorm.DB, userID uuid.UUID, update func(tx *gorm.DB) error) error {
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := lockAccount(tx, userID); err != nil {
+		if err := lockAccount(tx, userID); err != nil {
 			return err
 		}
 		return update(tx)
 	})
 }
 
+func lockAccount(tx *gorm.DB, userID uuid.UUID) error {
+	result := tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return errAccountMissing
+	}
+	return result.Error
+}
+
 // Save creates or replaces record inside the transaction tx, and notifies the account's devices
 // at commit. It neither validates record nor sets UpdatedAt; see model.Record.MarkUpdated.
 func Save(tx *gorm.DB, record model.Synced) error {
 	common, target := record.GetRecord(), getEntityOf(record)
-	account, err := lockAccount(tx, common.UserID)
-	if err != nil {
+	if err := lockAccount(tx, common.UserID); err != nil {
 		return err
 	}
-	if err := account.loadChanges(nil, model.UUIDs{common.ID}); err != nil {
+	writer := newAccountWriter(tx, common.UserID, true)
+	if err := writer.load(nil, model.UUIDs{common.ID}); err != nil {
 		return err
 	}
-	stored, exists := account.latest[common.ID]
+	stored, exists := writer.latest[common.ID]
 	switch {
-	case account.isIDTaken(common.ID, target.name) || stored.IsDeleted:
+	case writer.isIDTaken(common.ID, target.name) || stored.IsDeleted:
 		return ErrIDUnavailable
-	case !exists && account.recordCount >= MaxRecordCount:
+	case !exists && writer.recordCount >= MaxRecordCount:
 		return ErrRecordLimitReached
 	case !exists:
-		account.recordCount++
+		writer.recordCount++
 	}
-	if err := account.saveRecords(target, record); err != nil {
+	if err := writer.saveRecords(target, record); err != nil {
 		return err
 	}
-	if err := account.writeChanges(); err != nil {
+	if err := writer.writeChanges(); err != nil {
 		return err
 	}
 	return NotifyAccount(tx, common.UserID)

@@ -51,9 +51,14 @@ type Setup struct {
 // Option changes the Setup before the server starts.
 type Option func(*Setup)
 
+// WithDatabaseURL makes the server use the database at databaseURL.
+func WithDatabaseURL(databaseURL string) Option {
+	return func(setup *Setup) { setup.Config.DatabaseURL = databaseURL }
+}
+
 // WithIsolatedDatabase gives the server a database of its own instead of the package's shared one.
 func WithIsolatedDatabase(t testing.TB) Option {
-	return func(setup *Setup) { setup.Config.DatabaseURL = testdb.CreateForTest(t, "template0").URL }
+	return WithDatabaseURL(testdb.CreateForTest(t, "template0").URL)
 }
 
 // Start runs a server. Each one has its own secret, and so its own rate limits and sign-in codes.
