@@ -2,17 +2,18 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/logger"
 
 	"tappet/server/migrations"
 )
@@ -20,14 +21,9 @@ import (
 const (
 	maxConnectionCount    = 16
 	connectionIdleTimeout = 30 * time.Second
-	slowQueryThreshold    = time.Second
+	defaultConnectTimeout = 10 * time.Second
 	migrationLockAttempts = 300
 )
-
-func init() {
-	// DB.Scan logs through a recorder that ignores ParameterizedQueries.
-	logger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) { return sql, nil }
-}
 
 // Open connects to databaseURL with a bounded pool and applies the pending migrations.
 func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
@@ -43,30 +39,33 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 
 // Connect is Open without the migrations. Logged SQL holds placeholders, never values.
 func Connect(ctx context.Context, databaseURL string) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
-		SkipDefaultTransaction: true,
-		DisableAutomaticPing:   true,
-		Logger: logger.New(slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn), logger.Config{
-			LogLevel:                  logger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			IgnoreRecordNotFoundError: true,
-			ParameterizedQueries:      true,
-		}),
-	})
-	if err != nil {
-		return nil, fmt.Errorf("open database: %w", err)
-	}
-	pool, err := db.DB()
+	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, err
 	}
+	config.ConnectTimeout = cmp.Or(config.ConnectTimeout, defaultConnectTimeout)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(prepareSession))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(connectionIdleTimeout)
 	if err := pool.PingContext(ctx); err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}
-	return db, nil
+	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		SkipDefaultTransaction: true,
+		DisableAutomaticPing:   true,
+		Logger:                 newQueryLogger(),
+	})
+}
+
+func prepareSession(ctx context.Context, connection *pgx.Conn) error {
+	// In another encoding, one emoji would fail a device's every push.
+	if encoding := connection.PgConn().ParameterStatus("server_encoding"); encoding != "UTF8" {
+		return errors.Join(fmt.Errorf("the database encoding must be UTF8, got %s", encoding), connection.Close(ctx))
+	}
+	// An instance that loses its network inside a transaction would otherwise keep an account locked.
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '1min'")
+	return err
 }
 
 // Close closes the connection pool of db.

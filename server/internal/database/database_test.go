@@ -2,7 +2,9 @@ package database_test
 
 import (
 	"bytes"
+	"context"
 	"log/slog"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -31,10 +33,45 @@ func TestInstancesThatStartTogetherAllMigrate(t *testing.T) {
 	}
 }
 
+func captureLogs(t *testing.T) *bytes.Buffer {
+	logs, previous := &bytes.Buffer{}, slog.Default()
+	t.Cleanup(func() { slog.SetDefault(previous) })
+	slog.SetDefault(slog.New(slog.NewTextHandler(logs, nil)))
+	return logs
+}
+
+func TestDatabaseThatIsNotUTF8IsRefused(t *testing.T) {
+	db, utf8Database := testdb.OpenIsolated(t), testdb.CreateForTest(t, "template0")
+	name := utf8Database.Name + "_latin1"
+	require.NoError(t, db.Exec("CREATE DATABASE "+name+" ENCODING 'LATIN1' LOCALE 'C' TEMPLATE template0").Error)
+	defer db.Exec("DROP DATABASE " + name)
+
+	_, err := database.Open(t.Context(), strings.Replace(utf8Database.URL, utf8Database.Name, name, 1))
+
+	require.ErrorContains(t, err, "must be UTF8, got LATIN1")
+}
+
+func TestAbandonedTransactionHasATimeout(t *testing.T) {
+	var actual string
+
+	require.NoError(t, testdb.OpenIsolated(t).Raw("SHOW idle_in_transaction_session_timeout").Scan(&actual).Error)
+
+	require.Equal(t, "1min", actual)
+}
+
+func TestCanceledStatementIsNotLogged(t *testing.T) {
+	logs := captureLogs(t)
+	db := testdb.OpenIsolated(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	require.Error(t, db.WithContext(ctx).Exec("SELECT 'canceled'").Error)
+
+	require.NotContains(t, logs.String(), "canceled")
+}
+
 func TestLoggedSQLHoldsNoValue(t *testing.T) {
-	var logs bytes.Buffer
-	defer slog.SetDefault(slog.Default())
-	slog.SetDefault(slog.New(slog.NewTextHandler(&logs, nil)))
+	logs := captureLogs(t)
 	db := testdb.OpenIsolated(t)
 	const query = "SELECT missing_column FROM users WHERE email = ?"
 

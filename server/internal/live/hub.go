@@ -11,6 +11,9 @@ import (
 	"gorm.io/gorm"
 )
 
+// maxSocketsPerAccount bounds the session checks that one change causes on an instance.
+const maxSocketsPerAccount = 50
+
 // subscription holds at most one signal, so a burst of changes causes one pull.
 type subscription chan struct{}
 
@@ -62,15 +65,18 @@ func (h *Hub) Start() (stop func()) {
 	}
 }
 
-func (h *Hub) subscribe(userID uuid.UUID) subscription {
+func (h *Hub) subscribe(userID uuid.UUID) (created subscription, isAccepted bool) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	if len(h.subscriptions[userID]) >= maxSocketsPerAccount {
+		return nil, false
+	}
 	if h.subscriptions[userID] == nil {
 		h.subscriptions[userID] = map[subscription]bool{}
 	}
-	created := make(subscription, 1)
+	created = make(subscription, 1)
 	h.subscriptions[userID][created] = true
-	return created
+	return created, true
 }
 
 func (h *Hub) unsubscribe(userID uuid.UUID, ended subscription) {

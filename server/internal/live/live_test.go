@@ -3,9 +3,7 @@ package live_test
 import (
 	"net/http"
 	"os"
-	"strings"
 	"testing"
-	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
@@ -17,38 +15,13 @@ import (
 	"tappet/server/internal/testsync"
 )
 
-const testTimeout = time.Minute
-
 func TestMain(m *testing.M) { os.Exit(testdb.Run(m)) }
 
-func openSocket(t *testing.T, server *testserver.Server, token string) *websocket.Conn {
-	socket, response, err := websocket.DefaultDialer.Dial(strings.Replace(server.URL, "http", "ws", 1)+"/sync/live", nil)
-	require.NoError(t, err)
-	require.NoError(t, response.Body.Close())
-	t.Cleanup(func() { _ = socket.Close() })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(testTimeout)))
-	require.NoError(t, socket.WriteJSON(api.LiveAuthentication{Token: token}))
-	return socket
-}
-
 // openReadySocket connects to a new instance, which cannot receive the notification of the sign-up.
-func openReadySocket(t *testing.T, server *testserver.Server, token string) *websocket.Conn {
-	socket := openSocket(t, server.StartInstance(), token)
-	requireSignal(t, api.LiveSignalTypeReady, socket)
+func openReadySocket(server *testserver.Server, client testserver.Client) testserver.Socket {
+	socket := client.WithServer(server.StartInstance()).OpenSocket()
+	socket.RequireSignal(api.LiveSignalTypeReady)
 	return socket
-}
-
-func requireSignal(t *testing.T, expected api.LiveSignalType, socket *websocket.Conn) {
-	t.Helper()
-	var actual api.LiveSignal
-	require.NoError(t, socket.ReadJSON(&actual))
-	require.Equal(t, expected, actual.Type)
-}
-
-func requireClose(t *testing.T, expectedCode int, socket *websocket.Conn) {
-	t.Helper()
-	_, message, err := socket.ReadMessage()
-	require.True(t, websocket.IsCloseError(err, expectedCode), "message: %s, error: %v", message, err)
 }
 
 func pushShop(client testserver.Client) {
@@ -58,75 +31,96 @@ func pushShop(client testserver.Client) {
 func TestAPushSignalsADeviceOnAnotherInstance(t *testing.T) {
 	server := testserver.Start(t)
 	rider := server.SignUp()
-	socket := openReadySocket(t, server, rider.Token)
+	socket := openReadySocket(server, rider)
 
 	pushShop(rider)
 
-	requireSignal(t, api.LiveSignalTypeChanged, socket)
+	socket.RequireSignal(api.LiveSignalTypeChanged)
 }
 
 func TestAPushDoesNotSignalAnotherAccount(t *testing.T) {
 	server := testserver.Start(t)
 	rider, other := server.SignUp(), server.SignUp()
 	instance := server.StartInstance()
-	socket, otherSocket := openSocket(t, instance, rider.Token), openSocket(t, instance, other.Token)
-	requireSignal(t, api.LiveSignalTypeReady, socket)
-	requireSignal(t, api.LiveSignalTypeReady, otherSocket)
+	socket, otherSocket := rider.WithServer(instance).OpenSocket(), other.WithServer(instance).OpenSocket()
+	socket.RequireSignal(api.LiveSignalTypeReady)
+	otherSocket.RequireSignal(api.LiveSignalTypeReady)
 
 	pushShop(rider)
 
-	requireSignal(t, api.LiveSignalTypeChanged, socket)
+	socket.RequireSignal(api.LiveSignalTypeChanged)
 	instance.Stop()
-	requireClose(t, websocket.CloseGoingAway, otherSocket)
+	otherSocket.RequireClose(websocket.CloseGoingAway)
 }
 
 func TestSignalsResumeAfterTheListenConnectionIsKilled(t *testing.T) {
 	server := testserver.Start(t)
 	rider := server.SignUp()
-	socket := openReadySocket(t, server, rider.Token)
+	socket := openReadySocket(server, rider)
 
 	require.NoError(t, server.DB.Exec(`
 		SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 		WHERE datname = current_database() AND query LIKE 'LISTEN%'`).Error)
 
-	requireSignal(t, api.LiveSignalTypeChanged, socket)
+	socket.RequireSignal(api.LiveSignalTypeChanged)
 	pushShop(rider)
-	requireSignal(t, api.LiveSignalTypeChanged, socket)
+	socket.RequireSignal(api.LiveSignalTypeChanged)
 }
 
 func TestAnInvalidTokenClosesWith4401(t *testing.T) {
-	requireClose(t, live.CloseSessionInvalid, openSocket(t, testserver.Start(t), "invalid"))
+	testserver.Start(t).NewStranger().OpenSocket().RequireClose(live.CloseSessionInvalid)
 }
 
 func TestSignOutClosesWith4401(t *testing.T) {
 	server := testserver.Start(t)
 	rider := server.SignUp()
-	socket := openReadySocket(t, server, rider.Token)
+	socket := openReadySocket(server, rider)
 
 	rider.Send(http.MethodDelete, "/auth/session", nil).RequireStatus(http.StatusNoContent)
 
-	requireClose(t, live.CloseSessionInvalid, socket)
+	socket.RequireClose(live.CloseSessionInvalid)
 }
 
 func TestAccountDeletionClosesAnotherDeviceWith4401(t *testing.T) {
 	server := testserver.Start(t)
 	rider := server.SignUp()
-	socket := openReadySocket(t, server, server.SignIn(rider.User.Email).Token)
+	socket := openReadySocket(server, server.SignIn(rider.User.Email))
 
 	rider.Send(http.MethodDelete, "/me", nil).RequireStatus(http.StatusNoContent)
 
-	requireClose(t, live.CloseSessionInvalid, socket)
+	socket.RequireClose(live.CloseSessionInvalid)
 }
 
 func TestAnOversizedMessageClosesTheSocket(t *testing.T) {
 	server := testserver.Start(t)
-	socket := openReadySocket(t, server, server.SignUp().Token)
+	socket := openReadySocket(server, server.SignUp())
 
 	require.NoError(t, socket.WriteMessage(websocket.TextMessage, make([]byte, 4097)))
 
-	requireClose(t, websocket.CloseMessageTooBig, socket)
+	socket.RequireClose(websocket.CloseMessageTooBig)
 }
 
 func TestAPlainRequestIsRefused(t *testing.T) {
 	testserver.Start(t).NewStranger().Get("/sync/live").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
+
+func TestShutdownClosesWith1001(t *testing.T) {
+	server := testserver.Start(t)
+	rider := server.SignUp()
+	instance := server.StartInstance()
+	socket := rider.WithServer(instance).OpenSocket()
+	socket.RequireSignal(api.LiveSignalTypeReady)
+
+	instance.Stop()
+
+	socket.RequireClose(websocket.CloseGoingAway)
+}
+
+func TestAnAccountGetsFiftySocketsOnAnInstance(t *testing.T) {
+	rider := testserver.Start(t).SignUp()
+	for range 50 {
+		rider.OpenSocket().RequireSignal(api.LiveSignalTypeReady)
+	}
+
+	rider.OpenSocket().RequireClose(websocket.CloseTryAgainLater)
 }

@@ -67,7 +67,10 @@ func (h *Hub) sendSignals(ctx context.Context, socket *websocket.Conn, authentic
 	case <-time.After(authenticationTimeout):
 		return websocket.CloseTryAgainLater
 	}
-	changes := h.subscribe(userID)
+	changes, isAccepted := h.subscribe(userID)
+	if !isAccepted {
+		return websocket.CloseTryAgainLater
+	}
 	defer h.unsubscribe(userID, changes)
 	disconnected := make(chan struct{})
 	go readUntilDisconnected(socket, disconnected)

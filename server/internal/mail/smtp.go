@@ -3,6 +3,7 @@ package mail
 import (
 	"context"
 	"crypto/tls"
+	"crypto/x509"
 	"errors"
 	"fmt"
 	"net"
@@ -35,7 +36,9 @@ type SMTPSender struct {
 	Username string
 	Password string
 	TLSMode  TLSMode
-	From     netmail.Address
+	// RootCAs is nil to trust the certificate authorities of the system.
+	RootCAs *x509.CertPool
+	From    netmail.Address
 	// Timeout bounds the whole exchange, from the dial to QUIT.
 	Timeout time.Duration
 }
@@ -71,6 +74,7 @@ func (s SMTPSender) Send(ctx context.Context, message Message) error {
 // newClient returns a client whose connection closes when ctx ends. By itself, go-mail applies
 // the context only to the dial.
 func (s SMTPSender) newClient(ctx context.Context) (*gomail.Client, error) {
+	tlsConfig := &tls.Config{ServerName: s.Host, RootCAs: s.RootCAs}
 	dial := func(dialCtx context.Context, network, address string) (net.Conn, error) {
 		connection, err := new(net.Dialer).DialContext(dialCtx, network, address)
 		if err != nil {
@@ -78,12 +82,12 @@ func (s SMTPSender) newClient(ctx context.Context) (*gomail.Client, error) {
 		}
 		context.AfterFunc(ctx, func() { _ = connection.Close() })
 		if s.TLSMode == TLSModeImplicit {
-			return tls.Client(connection, &tls.Config{ServerName: s.Host}), nil
+			return tls.Client(connection, tlsConfig), nil
 		}
 		return connection, nil
 	}
 
-	options := []gomail.Option{gomail.WithPort(s.Port), gomail.WithDialContextFunc(dial)}
+	options := []gomail.Option{gomail.WithPort(s.Port), gomail.WithTLSConfig(tlsConfig), gomail.WithDialContextFunc(dial)}
 	if s.TLSMode == TLSModeImplicit || s.TLSMode == TLSModeNone {
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	}
