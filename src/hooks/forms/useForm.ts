@@ -3,9 +3,10 @@ import { useRef } from 'react';
 import type { Schema } from 'yup';
 
 import { useDiscardGuard } from './useDiscardGuard';
+import { useLiveInitialValues } from './useLiveInitialValues';
 
 export interface FormOptions<Values, Output> {
-  /** Field contents. Numbers and amounts are the typed text. */
+  /** Field contents. Numbers and amounts are the typed text. Unedited fields follow a change. */
   initialValues: Values;
   schema: Schema<Output>;
   /** Receives the parsed values. Navigating while it runs does not ask about discarding. */
@@ -42,6 +43,7 @@ export function useForm<Values extends FormikValues, Output>({
       }
     },
   });
+  useLiveInitialValues(formik, initialValues);
   const setIsExitAllowed = useDiscardGuard(isGuarded && formik.dirty);
   return { ...formik, allowExit: () => setIsExitAllowed(true) };
 }

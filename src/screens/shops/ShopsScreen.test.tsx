@@ -34,6 +34,22 @@ test('refuses a malformed email address', async () => {
   expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
 });
 
+test("keeps another device's edit of a field that the rider did not touch", async () => {
+  const { shop, changes } = buildShopGarage();
+  const { account } = await renderApp({ changes, path: `/edit-shop?shopId=${shop.id}` });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Hill Street Cycles');
+  const updatedAt = new Date().toISOString();
+  await account.pushChanges({ shops: [{ ...shop, name: 'Other', phone: '555 0199', updatedAt }] });
+  await screen.findByDisplayValue('555 0199');
+
+  fireEvent.press(screen.getByText('Save shop'));
+
+  await waitFor(async () => {
+    const { shops } = await account.pullRecords();
+    expect(shops).toMatchObject([{ name: 'Hill Street Cycles', phone: '555 0199' }]);
+  });
+});
+
 test('calls a shop', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await openShopWithService();

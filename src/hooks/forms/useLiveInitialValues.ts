@@ -1,0 +1,22 @@
+import type { FormikProps, FormikValues } from 'formik';
+import { useEffect } from 'react';
+import isEqual from 'react-fast-compare';
+
+/**
+ * Copies a change of `initialValues` into the fields that the rider has not edited, so that saving
+ * an open form does not revert what another device has synced since.
+ */
+export function useLiveInitialValues<Values extends FormikValues>(
+  formik: FormikProps<Values>,
+  initialValues: Values,
+): void {
+  useEffect(() => {
+    const { initialValues: previousValues, values, isSubmitting, submitCount } = formik;
+    if (isSubmitting || isEqual(previousValues, initialValues)) return;
+    const edits = Object.entries(values).filter(
+      ([name, value]) => !isEqual(value, previousValues[name]),
+    );
+    formik.resetForm({ values: initialValues, submitCount });
+    void formik.setValues({ ...initialValues, ...Object.fromEntries(edits) });
+  });
+}
