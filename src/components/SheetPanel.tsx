@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
 import { useIsWideWindow } from '@/hooks/common/useIsWideWindow';
 import type { Tone } from '@/theme/colors';
@@ -57,6 +58,9 @@ export function SheetPanel({
     animation.start();
     return () => animation.stop();
   }, [translateY]);
+
+  // A toast of an earlier action would cover the sheet's buttons.
+  useEffect(() => Toast.hide(), []);
 
   return (
     <KeyboardAvoidingView

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useTheme } from '@/context/ThemeContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -16,6 +17,7 @@ function ToastCard({
   isVisible,
 }: ToastConfigParams<unknown>): ReactElement | null {
   const styles = useStyles();
+  const { colors } = useTheme();
   useEffect(() => {
     if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
   }, [isVisible, text1]);
@@ -27,9 +29,11 @@ function ToastCard({
     <View role="alert" style={styles.card}>
       <IconTile name={isError ? 'error' : 'check'} tone={isError ? 'overdue' : 'ok'} size={32} />
       <View style={styles.texts}>
-        <Text variant="detailStrong">{text1}</Text>
+        <Text variant="detailStrong" color={colors.background}>
+          {text1}
+        </Text>
         {!!text2 && (
-          <Text variant="detail" tone="neutral">
+          <Text variant="detail" color={colors.background}>
             {text2}
           </Text>
         )}
@@ -63,9 +67,8 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.md,
     paddingRight: spacing.lg,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    // Inverted, so that a toast does not look like one of the cards under it.
+    backgroundColor: colors.text,
     boxShadow: colors.floatingShadow,
     pointerEvents: 'none',
   },
