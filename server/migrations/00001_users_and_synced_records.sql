@@ -178,6 +178,7 @@ CREATE TABLE appointment_requests (
     FOREIGN KEY (user_id, shop_id) REFERENCES shops (user_id, id) DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX ON appointment_requests (user_id, bike_id);
+CREATE INDEX ON appointment_requests (shop_id) WHERE shop_id IS NOT NULL;
 
 CREATE TABLE storage_sessions (
     id              uuid PRIMARY KEY,
@@ -207,6 +208,7 @@ CREATE TABLE battery_checks (
     FOREIGN KEY (user_id, session_id) REFERENCES storage_sessions (user_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON battery_checks (user_id, bike_id);
+CREATE INDEX ON battery_checks (session_id);
 
 CREATE TABLE reminder_prefs (
     id                 uuid PRIMARY KEY CHECK (id = user_id),

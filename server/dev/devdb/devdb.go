@@ -1,4 +1,4 @@
-// Package devdb creates the databases of the development server.
+// Package devdb creates the databases of the development server and of the tests.
 package devdb
 
 import (
@@ -44,7 +44,7 @@ func (d Database) GetURL() string {
 
 // WithTemporaryName returns a database on the same server, with a name that is not in use.
 func (d Database) WithTemporaryName() Database {
-	return d.withName("tappet_ephemeral_" + strings.ToLower(rand.Text()))
+	return d.withName("tappet_temporary_" + strings.ToLower(rand.Text()))
 }
 
 // CreateIfAbsent creates the database. When the server is unreachable, the error says what to do.
@@ -53,13 +53,20 @@ func (d Database) CreateIfAbsent(ctx context.Context) error {
 	if err == nil {
 		return connection.Close(ctx)
 	}
-	if serverError, isServerError := errors.AsType[*pgconn.PgError](err); isServerError && serverError.Code == unknownDatabaseSQLState {
-		err = d.executeOnServer(ctx, "CREATE DATABASE "+d.getIdentifier()+" ENCODING 'UTF8' TEMPLATE template0")
+	serverError, isServerError := errors.AsType[*pgconn.PgError](err)
+	if isServerError && serverError.Code == unknownDatabaseSQLState {
+		err = d.CreateFrom(ctx, d.withName("template0"))
 	}
 	if err != nil {
 		return fmt.Errorf("cannot use PostgreSQL at %s: %w\n\n%s", d.address.Host, err, connectionAdvice)
 	}
 	return nil
+}
+
+// CreateFrom creates the database as a copy of template, which must have no connections.
+func (d Database) CreateFrom(ctx context.Context, template Database) error {
+	return d.executeOnServer(ctx,
+		"CREATE DATABASE "+d.getIdentifier()+" ENCODING 'UTF8' TEMPLATE "+template.getIdentifier())
 }
 
 // Drop removes the database and ends its connections.

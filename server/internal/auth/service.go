@@ -3,14 +3,12 @@ package auth
 
 import (
 	"context"
-	"crypto/hmac"
-	"crypto/sha256"
-	"encoding/hex"
 	"errors"
 	"time"
 
 	"gorm.io/gorm"
 
+	"tappet/server/internal/keyedhash"
 	"tappet/server/internal/mail"
 	"tappet/server/internal/ratelimit"
 )
@@ -60,9 +58,6 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 	)
 }
 
-// getKeyedHash returns a hash of value that cannot be reversed with the database alone.
 func (s *Service) getKeyedHash(purpose, value string) string {
-	mac := hmac.New(sha256.New, s.secret)
-	mac.Write([]byte(purpose + "\n" + value))
-	return hex.EncodeToString(mac.Sum(nil))
+	return keyedhash.Compute(s.secret, purpose, value)
 }

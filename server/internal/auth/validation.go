@@ -9,11 +9,13 @@ import (
 	"tappet/server/internal/api"
 	"tappet/server/internal/apperror"
 	"tappet/server/internal/mail"
+	"tappet/server/internal/model"
 )
 
 var (
-	codePattern     = regexp.MustCompile(`^\d{6}$`)
-	currencyPattern = regexp.MustCompile(`^[A-Z]{3}$`)
+	codePattern = regexp.MustCompile(`^\d{6}$`)
+	// timeZonePattern excludes the other file paths that LoadLocation finds on some hosts.
+	timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[\w+-]+)*$`)
 )
 
 func normalizeEmail(rawEmail string) (string, error) {
@@ -39,7 +41,7 @@ func validateDefaults(defaults *api.AccountDefaults) error {
 		return nil
 	case !defaults.UnitDefault.Valid():
 		return apperror.NewInvalidField("defaults.unitDefault", "defaults.unitDefault must be mi or km")
-	case !currencyPattern.MatchString(defaults.CurrencyDefault):
+	case !model.CurrencyPattern.MatchString(defaults.CurrencyDefault):
 		return apperror.NewInvalidField("defaults.currencyDefault", "defaults.currencyDefault must be an ISO 4217 code")
 	}
 	return nil
@@ -47,6 +49,5 @@ func validateDefaults(defaults *api.AccountDefaults) error {
 
 func isValidTimeZone(name string) bool {
 	_, err := time.LoadLocation(name)
-	// LoadLocation also accepts these two names, which are not IANA names.
-	return err == nil && name != "" && name != "Local"
+	return err == nil && name != "Local" && timeZonePattern.MatchString(name)
 }

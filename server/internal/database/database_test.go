@@ -3,7 +3,10 @@ package database_test
 import (
 	"bytes"
 	"context"
+	"crypto/rand"
 	"log/slog"
+	"net/url"
+	"os"
 	"strings"
 	"testing"
 
@@ -13,14 +16,16 @@ import (
 	"tappet/server/internal/testdb"
 )
 
+func TestMain(m *testing.M) { os.Exit(testdb.Run(m)) }
+
 func TestInstancesThatStartTogetherAllMigrate(t *testing.T) {
 	const instanceCount = 3
-	empty := testdb.CreateForTest(t, "template0")
+	empty := testdb.CreateForTest(t)
 	results := make(chan error)
 
 	for range instanceCount {
 		go func() {
-			db, err := database.Open(t.Context(), empty.URL)
+			db, err := database.Open(t.Context(), empty.GetURL())
 			if err == nil {
 				err = database.Close(db)
 			}
@@ -41,12 +46,14 @@ func captureLogs(t *testing.T) *bytes.Buffer {
 }
 
 func TestDatabaseThatIsNotUTF8IsRefused(t *testing.T) {
-	db, utf8Database := testdb.OpenIsolated(t), testdb.CreateForTest(t, "template0")
-	name := utf8Database.Name + "_latin1"
+	db, name := testdb.Open(t), "tappet_temporary_"+strings.ToLower(rand.Text())
 	require.NoError(t, db.Exec("CREATE DATABASE "+name+" ENCODING 'LATIN1' LOCALE 'C' TEMPLATE template0").Error)
 	defer db.Exec("DROP DATABASE " + name)
+	address, err := url.Parse(testdb.GetURL(t))
+	require.NoError(t, err)
+	address.Path = name
 
-	_, err := database.Open(t.Context(), strings.Replace(utf8Database.URL, utf8Database.Name, name, 1))
+	_, err = database.Open(t.Context(), address.String())
 
 	require.ErrorContains(t, err, "must be UTF8, got LATIN1")
 }
@@ -54,14 +61,14 @@ func TestDatabaseThatIsNotUTF8IsRefused(t *testing.T) {
 func TestAbandonedTransactionHasATimeout(t *testing.T) {
 	var actual string
 
-	require.NoError(t, testdb.OpenIsolated(t).Raw("SHOW idle_in_transaction_session_timeout").Scan(&actual).Error)
+	require.NoError(t, testdb.Open(t).Raw("SHOW idle_in_transaction_session_timeout").Scan(&actual).Error)
 
 	require.Equal(t, "1min", actual)
 }
 
 func TestCanceledStatementIsNotLogged(t *testing.T) {
 	logs := captureLogs(t)
-	db := testdb.OpenIsolated(t)
+	db := testdb.Open(t)
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
@@ -72,7 +79,7 @@ func TestCanceledStatementIsNotLogged(t *testing.T) {
 
 func TestLoggedSQLHoldsNoValue(t *testing.T) {
 	logs := captureLogs(t)
-	db := testdb.OpenIsolated(t)
+	db := testdb.Open(t)
 	const query = "SELECT missing_column FROM users WHERE email = ?"
 
 	require.Error(t, db.Exec(query, "rider@example.com").Error)

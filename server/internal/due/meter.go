@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"sort"
 	"time"
 )
 
@@ -74,6 +75,8 @@ type Timeline struct {
 	LastReadingDate *time.Time
 
 	lowestTotal *float64
+	// offsetSums holds, at index n, the sum of the offsets of the first n replacements.
+	offsetSums []float64
 }
 
 // ToTotal converts what the dash showed at position to the total across all meters of the bike.
@@ -82,13 +85,10 @@ func (timeline Timeline) ToTotal(dashValue *float64, position Position) *float64
 	if dashValue == nil || len(timeline.Replacements) == 0 {
 		return dashValue
 	}
-	total := *dashValue
-	for _, replacement := range timeline.Replacements {
-		if replacement.compare(position) <= 0 {
-			total += replacement.Offset
-		}
-	}
-	return new(roundToThousandths(total))
+	earlierCount := sort.Search(len(timeline.Replacements), func(index int) bool {
+		return timeline.Replacements[index].compare(position) > 0
+	})
+	return new(roundToThousandths(*dashValue + timeline.offsetSums[earlierCount]))
 }
 
 func (timeline *Timeline) addRecord(dashValue *float64, position Position) {
@@ -141,9 +141,10 @@ func (meters Meters) toTotals(dash Values, position Position) Values {
 }
 
 func buildTimeline(meter Kind, readings []Reading, logs []Log) Timeline {
-	timeline := Timeline{Replacements: findReplacements(meter, readings)}
+	timeline := Timeline{Replacements: findReplacements(meter, readings), offsetSums: []float64{0}}
 	for _, replacement := range timeline.Replacements {
 		timeline.Offset = roundToThousandths(timeline.Offset + replacement.Offset)
+		timeline.offsetSums = append(timeline.offsetSums, timeline.Offset)
 	}
 	for _, reading := range readings {
 		timeline.addRecord(reading.Dash.get(meter), reading.Position)

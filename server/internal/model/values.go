@@ -4,6 +4,7 @@ import (
 	"database/sql/driver"
 	"errors"
 	"fmt"
+	"regexp"
 	"strings"
 	"time"
 
@@ -15,6 +16,9 @@ const (
 	minimumYear     = 1900
 	maximumYear     = 9999
 )
+
+// CurrencyPattern matches the form of an ISO 4217 code.
+var CurrencyPattern = regexp.MustCompile(`^[A-Z]{3}$`)
 
 var errYearOutOfRange = errors.New("year must be between 1900 and 9999")
 

@@ -3,8 +3,6 @@ package ratelimit
 
 import (
 	"context"
-	"crypto/hmac"
-	"crypto/sha256"
 	"fmt"
 	"time"
 
@@ -12,6 +10,7 @@ import (
 
 	"tappet/server/internal/api"
 	"tappet/server/internal/apperror"
+	"tappet/server/internal/keyedhash"
 )
 
 // Rule allows each subject Limit events in a Window that starts with its first event.
@@ -73,7 +72,5 @@ func (l *Limiter) DeleteExpired(ctx context.Context) error {
 }
 
 func (l *Limiter) getKey(rule Rule, subject string) string {
-	mac := hmac.New(sha256.New, l.secret)
-	mac.Write([]byte(rule.Name + "\n" + subject))
-	return fmt.Sprintf("%x", mac.Sum(nil))
+	return keyedhash.Compute(l.secret, rule.Name, subject)
 }

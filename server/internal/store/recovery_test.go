@@ -72,14 +72,14 @@ func TestADeviceRepairsARestoredDatabaseByPushingEverything(t *testing.T) {
 
 // startAccountWithBackup also returns a server that runs on a copy of the account's database.
 func startAccountWithBackup(t *testing.T) (account, *testserver.Server) {
-	original := testdb.CreateForTest(t, "template0")
-	rider := startAccount(t, testserver.WithDatabaseURL(original.URL))
+	original := testdb.CreateForTest(t)
+	rider := startAccount(t, testserver.WithDatabaseURL(original.GetURL()))
 	// PostgreSQL copies only a database that has no connections.
 	rider.server.Stop()
 	require.NoError(t, database.Close(rider.server.DB))
-	backup := testdb.CreateForTest(t, original.Name)
+	backup := testdb.CopyForTest(t, original)
 	rider.Client = rider.WithServer(rider.server.StartInstance())
-	return rider, rider.server.StartInstance(testserver.WithDatabaseURL(backup.URL))
+	return rider, rider.server.StartInstance(testserver.WithDatabaseURL(backup.GetURL()))
 }
 
 func TestACursorOlderThanTheRetainedCommitsIsUnknown(t *testing.T) {

@@ -26,7 +26,7 @@ func newFieldValidator() *validator.Validate {
 	created := validator.New()
 	for tag, pattern := range map[string]*regexp.Regexp{
 		"money":    regexp.MustCompile(`^\d{1,12}(\.\d{1,3})?$`),
-		"currency": regexp.MustCompile(`^[A-Z]{3}$`),
+		"currency": model.CurrencyPattern,
 	} {
 		err := created.RegisterValidation(tag, func(level validator.FieldLevel) bool {
 			return pattern.MatchString(level.Field().String())

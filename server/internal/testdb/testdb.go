@@ -2,19 +2,16 @@
 package testdb
 
 import (
+	"cmp"
 	"context"
-	"crypto/rand"
-	"errors"
 	"fmt"
-	"net/url"
 	"os"
-	"strings"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"tappet/server/dev/devdb"
 	"tappet/server/internal/database"
 )
 
@@ -23,23 +20,18 @@ const (
 	maxConnectionCount = 6
 )
 
-// Database is a temporary database.
-type Database struct {
-	Name string
-	URL  string
-}
-
-var packageDatabase *Database
+var packageURL string
 
 // Run runs a package's tests with one shared temporary database. Call it from TestMain:
 //
 //	func TestMain(m *testing.M) { os.Exit(testdb.Run(m)) }
 func Run(m *testing.M) int {
-	var err error
-	if packageDatabase, err = Create(context.Background(), "template0"); err != nil {
+	packageDatabase, err := Create(context.Background())
+	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		return 1
 	}
+	packageURL = packageDatabase.GetURL()
 	exitCode := m.Run()
 	if err := packageDatabase.Drop(context.Background()); err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -51,8 +43,8 @@ func Run(m *testing.M) int {
 // GetURL returns the address of the package's shared database.
 func GetURL(t testing.TB) string {
 	t.Helper()
-	require.NotNil(t, packageDatabase, "TestMain must call testdb.Run")
-	return packageDatabase.URL
+	require.NotEmpty(t, packageURL, "TestMain must call testdb.Run")
+	return packageURL
 }
 
 // Open connects to the package's shared, migrated database until the test ends.
@@ -64,7 +56,7 @@ func Open(t testing.TB) *gorm.DB {
 // OpenIsolated connects to a new migrated database that only this test uses.
 func OpenIsolated(t testing.TB) *gorm.DB {
 	t.Helper()
-	return OpenURL(t, CreateForTest(t, "template0").URL)
+	return OpenURL(t, CreateForTest(t).GetURL())
 }
 
 // OpenURL migrates the database at databaseURL and connects to it until the test ends.
@@ -79,47 +71,30 @@ func OpenURL(t testing.TB, databaseURL string) *gorm.DB {
 	return db
 }
 
-// CreateForTest copies the database templateName and drops the copy when the test ends.
-func CreateForTest(t testing.TB, templateName string) *Database {
+// CreateForTest creates an empty database, and drops it when the test ends.
+func CreateForTest(t testing.TB) devdb.Database {
 	t.Helper()
-	created, err := Create(t.Context(), templateName)
+	created, err := Create(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, created.Drop(context.Background())) })
 	return created
 }
 
-// Create copies the database templateName under a random name. "template0" gives an empty one.
-func Create(ctx context.Context, templateName string) (*Database, error) {
-	address, err := url.Parse(getServerURL())
+// CopyForTest copies source, which must have no connections, and drops the copy when the test ends.
+func CopyForTest(t testing.TB, source devdb.Database) devdb.Database {
+	t.Helper()
+	copied := source.WithTemporaryName()
+	require.NoError(t, copied.CreateFrom(t.Context(), source))
+	t.Cleanup(func() { require.NoError(t, copied.Drop(context.Background())) })
+	return copied
+}
+
+// Create creates an empty database with a random name.
+func Create(ctx context.Context) (devdb.Database, error) {
+	server, err := devdb.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
 	if err != nil {
-		return nil, errors.New("DATABASE_URL is not a postgres:// URL")
+		return devdb.Database{}, err
 	}
-	name := "tappet_test_" + strings.ToLower(rand.Text())
-	address.Path = name
-	statement := "CREATE DATABASE " + name + " ENCODING 'UTF8' TEMPLATE " + pgx.Identifier{templateName}.Sanitize()
-	if err := executeOnServer(ctx, statement); err != nil {
-		return nil, fmt.Errorf("create temporary database: %w", err)
-	}
-	return &Database{Name: name, URL: address.String()}, nil
-}
-
-// Drop removes the database and ends its connections.
-func (d *Database) Drop(ctx context.Context) error {
-	return executeOnServer(ctx, "DROP DATABASE "+d.Name+" WITH (FORCE)")
-}
-
-func executeOnServer(ctx context.Context, statement string) error {
-	connection, err := pgx.Connect(ctx, getServerURL())
-	if err != nil {
-		return fmt.Errorf("start PostgreSQL or set DATABASE_URL: %w", err)
-	}
-	_, err = connection.Exec(ctx, statement)
-	return errors.Join(err, connection.Close(ctx))
-}
-
-func getServerURL() string {
-	if serverURL := os.Getenv("DATABASE_URL"); serverURL != "" {
-		return serverURL
-	}
-	return defaultServerURL
+	created := server.WithTemporaryName()
+	return created, created.CreateIfAbsent(ctx)
 }

@@ -58,7 +58,7 @@ func WithDatabaseURL(databaseURL string) Option {
 
 // WithIsolatedDatabase gives the server a database of its own instead of the package's shared one.
 func WithIsolatedDatabase(t testing.TB) Option {
-	return WithDatabaseURL(testdb.CreateForTest(t, "template0").URL)
+	return WithDatabaseURL(testdb.CreateForTest(t).GetURL())
 }
 
 // Start runs a server. Each one has its own secret, and so its own rate limits and sign-in codes.
