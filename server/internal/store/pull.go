@@ -22,7 +22,8 @@ const (
 )
 
 // One statement reads the latest commit and the page from one snapshot. The commit is the first
-// row, and is absent if the cursor is unknown.
+// row, and is absent if the cursor is unknown. With a constant LIMIT, the planner expects an average
+// account to fit in one page, and sorts all of a large account's remaining rows for each page.
 var selectPageSQL = fmt.Sprintf(`
 	SELECT change_number, section, payload FROM ((
 		SELECT 0::bigint AS position, change_number, '' AS section, token::text AS payload FROM sync_commits
@@ -33,7 +34,7 @@ var selectPageSQL = fmt.Sprintf(`
 	) UNION ALL (
 		SELECT change_number, change_number, CASE WHEN is_deleted THEN '%s' ELSE entity END, payload FROM sync_changes
 		WHERE user_id = @userID AND change_number > @changeNumber
-		ORDER BY 1 LIMIT %d
+		ORDER BY 1 LIMIT (SELECT %d)
 	)) AS page ORDER BY position`, deletionsSection, MaxChangeCount)
 
 // Page is the result of a pull.

@@ -72,3 +72,23 @@ func TestSetAppointmentDeliveryKeepsUpdatedAt(t *testing.T) {
 	require.NoError(t, db.Take(&actual, "id = ?", request.ID).Error)
 	require.Equal(t, []any{"sent", "sent", now}, []any{actual.Status, actual.DeliveryStatus, actual.UpdatedAt.Time})
 }
+
+func TestAPullReadsOnlyTheRowsOfItsPage(t *testing.T) {
+	db := testdb.OpenIsolated(t)
+	userID := createUser(t, db)
+	require.NoError(t, db.Exec(`
+		INSERT INTO sync_changes (id, user_id, change_number, updated_at, is_deleted, entity, payload)
+		SELECT gen_random_uuid(), ?, number, now(), false, 'shops', '{}' FROM generate_series(2, 5000) AS number`,
+		userID).Error)
+	tx := db.Begin()
+	defer tx.Rollback()
+
+	_, err := store.Pull(t.Context(), tx, userID, "")
+
+	require.NoError(t, err)
+	var rowCount int
+	require.NoError(t, tx.Raw(
+		"SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = 'sync_changes'",
+	).Scan(&rowCount).Error)
+	require.InDelta(t, store.MaxChangeCount, rowCount, 10)
+}
