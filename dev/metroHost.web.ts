@@ -1,0 +1,3 @@
+export function getMetroHost(): string {
+  return window.location.hostname;
+}
