@@ -1,6 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 
-import { type CalendarDate, toLocalDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/dates';
 import { type DecimalSeparator, parseDecimal } from '@/domain/numbers';
 import { type BikeUnits, toDisplayDistance } from '@/domain/units';
 import type { DistanceUnit, Money } from '@/types/records';
@@ -60,7 +61,19 @@ function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Va
   };
 }
 
-function createFormatters(locale: string): Formatters {
+/**
+ * The instant that has, in UTC, the local date and time of `instant`. After a change of the
+ * device's time zone, Hermes' Date and Intl can be in different zones, so Intl only gets UTC.
+ */
+function shiftToUtc(instant: Date): number {
+  return instant.getTime() - instant.getTimezoneOffset() * millisecondsInMinute;
+}
+
+function createFormatters(languageTag: string): Formatters {
+  // Android appends regional preferences, as in "en-US-u-fw-mon", and a tag allows only one "-u-".
+  const locale = languageTag.replace(/-[ux]-.*/, '');
+  // Years and months are grouped by the Gregorian calendar, so their labels must use it too.
+  const dateLocale = `${locale}-u-ca-gregory`;
   const getNumberFormat = memoize(
     (maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
@@ -68,7 +81,8 @@ function createFormatters(locale: string): Formatters {
     (currency: string) => new Intl.NumberFormat(locale, { style: 'currency', currency }),
   );
   const getDateFormat = memoize(
-    (style: DateStyle) => new Intl.DateTimeFormat(locale, DATE_STYLES[style]),
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(dateLocale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   );
 
   const formatNumber = (value: number, maxDecimalCount = 0): string =>
@@ -88,7 +102,7 @@ function createFormatters(locale: string): Formatters {
     getCurrencyDecimalCount: (currency) =>
       getMoneyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2,
     formatDate: (date, style = 'full') =>
-      getDateFormat(style).format(typeof date === 'string' ? toLocalDate(date) : date),
+      getDateFormat(style).format(typeof date === 'string' ? Date.parse(date) : shiftToUtc(date)),
     formatInput: (value) => (value === null ? '' : String(value).replace('.', decimalSeparator)),
     parseInput: (text) => parseDecimal(text, decimalSeparator),
   };

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { type CalendarDate, toCalendarDate } from '@/domain/dates';
 
-/** Polling also follows a change of the device's clock or time zone, unlike a midnight timer. */
+/** Polling also follows a change of the device's clock, unlike a midnight timer. */
 const POLL_INTERVAL_MS = 30_000;
 
 function subscribeToClock(onChange: () => void): () => void {
