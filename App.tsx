@@ -10,9 +10,11 @@ import { ServicesProvider } from '@/context/ServicesContext';
 import { SessionProvider } from '@/context/SessionContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { retainSplashScreen } from '@/services/splashScreen';
 import type { AppServices } from '@/types/services';
 
 export function createApp(services: AppServices): () => ReactElement {
+  retainSplashScreen();
   return function App() {
     return (
       <ServicesProvider services={services}>

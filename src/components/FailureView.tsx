@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHideSplashScreen } from '@/hooks/common/useHideSplashScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { Button } from './Button';
@@ -16,6 +17,7 @@ interface FailureViewProps {
 export function FailureView({ kind, onRetry }: FailureViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  useHideSplashScreen();
   return (
     <View style={styles.container}>
       <EmptyState

@@ -16,6 +16,7 @@ import { HomeTabs } from './HomeTabs';
 import { createSignedInLinking, createSignedOutLinking } from './linking';
 import { STACK_ROUTES, type StackRoute, type StackRouteName } from './routes';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useRequestedLink } from './useRequestedLink';
 
 const PRESENTATION_OPTIONS: Record<StackRoute['presentation'], NativeStackNavigationOptions> = {
   page: {},
@@ -42,11 +43,12 @@ const stackScreens = (Object.keys(STACK_ROUTES) as StackRouteName[]).map((name) 
 
 export function RootNavigator(): ReactElement {
   const { status, user } = useSession();
+  const link = useRequestedLink(user?.id);
 
   if (status === 'loading') return <LoadingView />;
   if (status === 'signedOut' || !user) {
     return (
-      <ThemedNavigationContainer createLinking={createSignedOutLinking}>
+      <ThemedNavigationContainer createLinking={createSignedOutLinking} initialLink={link}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="PublicHistory" component={PublicHistoryScreen} />
@@ -61,7 +63,7 @@ export function RootNavigator(): ReactElement {
       renderLoading={() => <LoadingView />}
       renderError={(retry) => <FailureView kind="loadFailure" onRetry={retry} />}
     >
-      <ThemedNavigationContainer createLinking={createSignedInLinking}>
+      <ThemedNavigationContainer createLinking={createSignedInLinking} initialLink={link}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeTabs} />
           {stackScreens}
