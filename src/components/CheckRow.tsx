@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTheme } from '@/context/ThemeContext';
+import { useHaptics } from '@/hooks/common/useHaptics';
 
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -24,6 +25,7 @@ export function CheckRow({
   ...props
 }: CheckRowProps): ReactElement {
   const { colors } = useTheme();
+  const { playSelection } = useHaptics();
   const icon = isChecked ? (
     <Icon name={ICONS[role].checked} color={colors.primary} />
   ) : (
@@ -34,7 +36,10 @@ export function CheckRow({
       {...props}
       role={role}
       aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
+      onPress={() => {
+        playSelection();
+        onChange(!isChecked);
+      }}
       leading={icon}
       trailing={trailing}
     />
