@@ -1,4 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { type AndroidNativeProps } from '@react-native-community/datetimepicker';
+import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +19,12 @@ import { Sheet } from './Sheet';
 import { Row } from './Stack';
 
 const DEFAULT_TIME = '09:00';
+
+/** Keeps its first props, because a new callback resets the open dialog to `value`. */
+function AndroidPickerDialog(props: AndroidNativeProps): ReactElement {
+  const [initialProps] = useState(props);
+  return <DateTimePicker {...initialProps} />;
+}
 
 /** Opens the platform's picker: a dialog on Android, and a calendar in a sheet on iOS. */
 export function DateInput({
@@ -37,7 +45,10 @@ export function DateInput({
   const [pickerValue, setPickerValue] = useState<Date | null>(null);
 
   const isTime = mode === 'time';
-  const instant = toLocalDate(isTime ? `${today}T${value || DEFAULT_TIME}` : value || today);
+  // Noon is the same date for the picker and for Date, even if their time zones differ by hours.
+  const instant = toLocalDate(
+    isTime ? `${today}T${value || DEFAULT_TIME}` : `${value || today}T12:00`,
+  );
   const text = value === today ? t('common.today') : formatDate(instant, isTime ? 'time' : 'full');
   const closePicker = (): void => setPickerValue(null);
 
@@ -46,12 +57,16 @@ export function DateInput({
     onChange(isTime ? lightFormat(selection, 'HH:mm') : toCalendarDate(selection));
   }
 
-  const pickerProps = {
-    mode,
-    minimumDate: minDate ? toLocalDate(minDate) : undefined,
-    maximumDate: maxDate ? toLocalDate(`${maxDate}T23:59:59`) : undefined,
-    testID: 'date-picker',
-  };
+  // The picker throws if the bounds cross, as with a reading dated in a later time zone.
+  const earliestDate = minDate && maxDate && minDate > maxDate ? maxDate : minDate;
+  const minimumDate = earliestDate ? toLocalDate(earliestDate) : undefined;
+  const maximumDate = maxDate ? toLocalDate(`${maxDate}T23:59:59`) : undefined;
+  const pickerProps = { mode, minimumDate, maximumDate, testID: 'date-picker' };
+
+  function openPicker(): void {
+    // iOS moves a value into the bounds without an event, so Done would return the hidden value.
+    setPickerValue(clamp(instant, { start: minimumDate ?? minTime, end: maximumDate ?? maxTime }));
+  }
 
   return (
     <Row gap="xs">
@@ -62,7 +77,7 @@ export function DateInput({
           placeholder={isOptional ? t('common.optional') : undefined}
           icon={isTime ? 'schedule' : 'event'}
           isInvalid={isInvalid}
-          onPress={() => setPickerValue(instant)}
+          onPress={openPicker}
         />
       </View>
       {isOptional && value !== '' && (
@@ -74,7 +89,7 @@ export function DateInput({
         />
       )}
       {pickerValue && Platform.OS === 'android' && (
-        <DateTimePicker
+        <AndroidPickerDialog
           {...pickerProps}
           value={pickerValue}
           onValueChange={(_event, selection) => selectValue(selection)}

@@ -14,10 +14,16 @@ export function Pager({
 }: PagerProps): ReactElement {
   const pagerRef = useRef<PagerView>(null);
   const [initialIndex] = useState(selectedIndex);
+  const nativeIndexRef = useRef(selectedIndex);
   const [hasSwiped, setHasSwiped] = useState(false);
   const visitedIndexes = useVisitedIndexes(selectedIndex);
 
-  useEffect(() => pagerRef.current?.setPageWithoutAnimation(selectedIndex), [selectedIndex]);
+  useEffect(() => {
+    // Android selects a swiped page while it still moves, and the command would end that animation.
+    if (selectedIndex === nativeIndexRef.current) return;
+    nativeIndexRef.current = selectedIndex;
+    pagerRef.current?.setPageWithoutAnimation(selectedIndex);
+  }, [selectedIndex]);
 
   return (
     <PagerView
@@ -25,7 +31,10 @@ export function Pager({
       testID="pager"
       initialPage={initialIndex}
       keyboardDismissMode="on-drag"
-      onPageSelected={({ nativeEvent }) => onSelect(nativeEvent.position)}
+      onPageSelected={({ nativeEvent }) => {
+        nativeIndexRef.current = nativeEvent.position;
+        onSelect(nativeEvent.position);
+      }}
       onPageScrollStateChanged={({ nativeEvent }) => {
         if (nativeEvent.pageScrollState === 'dragging') setHasSwiped(true);
       }}
