@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/tokens';
 
 import { contentStyles, type ContentWidth } from './contentStyles';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   /** A ScreenHeader or a GradientHeader. */
@@ -66,10 +67,9 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={0}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[
         contentStyles[width],
@@ -78,7 +78,7 @@ export function ScrollContent({
       ]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

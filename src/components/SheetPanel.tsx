@@ -5,7 +5,6 @@ import {
   KeyboardAvoidingView,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -17,10 +16,12 @@ import type { Tone } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radius, spacing } from '@/theme/tokens';
 
+import { FormScrollView } from './FormScrollView';
 import { Heading } from './Heading';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
+import { SheetError } from './SheetError';
 import { SheetHandle } from './SheetHandle';
 import { Column, Row } from './Stack';
 
@@ -80,23 +81,23 @@ export function SheetPanel({
         <SheetHandle onClose={onClose} />
         <Row gap="md" style={styles.header}>
           {icon && <IconTile name={icon} tone={iconTone} />}
-          <Heading variant="title" style={styles.title}>
+          <Heading variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
             {title}
           </Heading>
           <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
         </Row>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, styles.list]}>{children}</View>
         )}
+        <SheetError />
         {footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}

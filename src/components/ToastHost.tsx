@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 
 import { useTheme } from '@/context/ThemeContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -9,6 +10,7 @@ import { radius, spacing } from '@/theme/tokens';
 
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { toastState } from './toastState';
 
 function ToastCard({
   type,
@@ -18,13 +20,18 @@ function ToastCard({
 }: ToastConfigParams<unknown>): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isError = type === 'error';
+  const isShownInSheet = useStore(toastState, ({ sheetIds }) => isError && sheetIds.length > 0);
+
   useEffect(() => {
-    if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
-  }, [isVisible, text1]);
+    if (!isVisible || !text1) return undefined;
+    AccessibilityInfo.announceForAccessibility(text1);
+    if (isError) toastState.setState({ error: { title: text1, message: text2 } });
+    return () => toastState.setState({ error: null });
+  }, [isVisible, isError, text1, text2]);
 
   // The library only moves a hidden toast off the screen, where screen readers would find it.
-  if (!isVisible) return null;
-  const isError = type === 'error';
+  if (!isVisible || isShownInSheet) return null;
   return (
     <View role="alert" style={styles.card}>
       <IconTile name={isError ? 'error' : 'check'} tone={isError ? 'overdue' : 'ok'} size={32} />
@@ -45,20 +52,32 @@ function ToastCard({
 const renderToast = (params: ToastConfigParams<unknown>): ReactElement => <ToastCard {...params} />;
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
-/** Toasts appear above the tab bar and the footer buttons, clear of every header control. */
+/** Toasts appear above the keyboard, the tab bar and the footer buttons. */
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // The library's own keyboard avoidance works only on iOS.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={bottom + 92}
-      visibilityTime={3500}
-    />
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[StyleSheet.absoluteFill, styles.layer]}
+    >
+      <View style={styles.layer}>
+        <Toast
+          avoidKeyboard={false}
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={bottom + 92}
+          visibilityTime={3500}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  layer: { flex: 1, pointerEvents: 'box-none' },
   card: {
     maxWidth: '90%',
     flexDirection: 'row',

@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '@/components/FocusedStatusBar';
+import { FormScrollView } from '@/components/FormScrollView';
 import { Heading } from '@/components/Heading';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Stack';
@@ -37,8 +38,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
         keyboardVerticalOffset={-bottom}
         style={styles.fill}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           bounces={false}
           contentContainerStyle={[
             styles.content,
@@ -68,7 +68,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
           >
             {children}
           </Column>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </LinearGradient>
   );

@@ -1,7 +1,8 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactElement, useContext, useEffect, useImperativeHandle, useRef } from 'react';
+import { type BlurEvent, type FocusEvent, Platform, type TextInput } from 'react-native';
 
+import { FocusedInputContext } from '@/components/FormScrollView';
 import { Input, type InputProps } from '@/components/Input';
 import { useFormField } from '@/hooks/forms/useFormField';
 
@@ -17,11 +18,14 @@ export function TextField({
   name,
   hint,
   onChangeText,
+  onFocus,
+  onBlur,
   ...props
 }: TextFieldProps): ReactElement {
   const { value, setValue, error } = useFormField<string>(name);
   const { errors, submitCount, isSubmitting } = useFormikContext();
   const inputRef = useRef<TextInput>(null);
+  const focusedInputRef = useContext(FocusedInputContext);
   const handledSubmitCountRef = useRef(submitCount);
   const hasFirstError = Object.keys(errors)[0] === name;
 
@@ -34,6 +38,20 @@ export function TextField({
     if (hasFirstError) inputRef.current?.focus();
   }, [hasFirstError, isSubmitting, submitCount]);
 
+  function handleFocus(event: FocusEvent): void {
+    focusedInputRef.current = inputRef.current;
+    // iOS applies selectTextOnFocus only in a call of focus(), so autoFocus selects nothing.
+    if (Platform.OS === 'ios' && props.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, value.length);
+    }
+    onFocus?.(event);
+  }
+
+  function handleBlur(event: BlurEvent): void {
+    if (focusedInputRef.current === inputRef.current) focusedInputRef.current = null;
+    onBlur?.(event);
+  }
+
   return (
     <FieldLayout label={props.label} hint={hint} error={error}>
       <Input
@@ -41,6 +59,9 @@ export function TextField({
         ref={inputRef}
         value={value}
         isInvalid={error !== undefined}
+        accessibilityHint={error ?? hint}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         onChangeText={(text) => {
           setValue(text);
           onChangeText?.(text);
