@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import type { Tone } from '@/theme/colors';
@@ -10,6 +10,8 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const MIN_TEXT_WIDTH = 160;
 
 interface BannerProps {
   icon: IconName;
@@ -33,6 +35,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // With large text, the action moves under the message.
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
       role={tone === 'overdue' ? 'alert' : undefined}
@@ -40,7 +44,7 @@ export function Banner({
     >
       <Icon name={icon} tone={tone} />
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis }]}>
           <Text variant="detailStrong" tone={tone}>
             {title}
           </Text>
@@ -72,6 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   dismiss: { margin: -spacing.sm, alignSelf: 'flex-start' },
 });

@@ -64,7 +64,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={text} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 20 : 22} color={text} />}
-      <Text variant={isCompact ? 'detailStrong' : 'bodyStrong'} color={text} style={styles.label}>
+      <Text
+        variant={isCompact ? 'detailStrong' : 'bodyStrong'}
+        color={text}
+        maxFontSizeMultiplier={variant === 'header' ? 1.2 : 2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

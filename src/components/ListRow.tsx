@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: '35%' },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

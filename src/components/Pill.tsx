@@ -28,6 +28,7 @@ export function Pill({ label, tone = 'primary', icon }: PillProps): ReactElement
 
 const styles = StyleSheet.create({
   pill: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -28,9 +28,20 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[styles[variant], { color: textColor }, isCentered && styles.centered, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: textColor },
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typography,
+  // In a row, text wraps in a browser by default, but overflows on a phone.
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
