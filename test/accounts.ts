@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import axios, { type AxiosInstance } from 'axios';
+import { type AxiosInstance, create as createClient } from 'axios';
 
 import type { Schemas } from '../src/types/records';
 
@@ -29,7 +29,7 @@ export function createEmailAddress() {
 
 /** Calls the dev server's inbox and control routes. */
 export function getInboxClient() {
-  return axios.create({ baseURL: process.env.TEST_INBOX_URL });
+  return createClient({ baseURL: process.env.TEST_INBOX_URL });
 }
 
 export async function getMessages(email: string) {
@@ -57,7 +57,7 @@ export async function createAccount(changes: Changes = {}): Promise<TestAccount>
   const email = createEmailAddress();
   const defaults = { timeZone: 'UTC', unitDefault: 'mi', currencyDefault: 'USD' };
   const { data: session } = await getInboxClient().post('/api/sessions', { email, defaults });
-  const client = axios.create({
+  const client = createClient({
     baseURL: process.env.TEST_API_URL,
     headers: { Authorization: `Bearer ${session.token}` },
   });

@@ -5,6 +5,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import { Alert, Linking } from 'react-native';
 
+// Loading every screen takes seconds. Here it does not count against a test's timeout.
+import '@/navigation/deferredScreens';
 import { pushRegistrar } from '@/services/notifications/pushRegistrar';
 import { removeSession, saveSession } from '@/services/session/savedSession';
 import type { Schemas } from '@/types/records';
@@ -13,9 +15,6 @@ import type { AppServices } from '@/types/services';
 import { createApp } from '../App';
 import { createAccount, type TestAccount, TODAY } from './accounts';
 import { startNetworkProxy } from './networkProxy';
-
-// Loading every screen takes seconds. Here it does not count against a test's timeout.
-require('@/navigation/deferredScreens');
 
 interface DeviceOptions {
   /** The deep link that launches the app, such as `/garage/<id>`. */
