@@ -44,7 +44,11 @@ func run() (err error) {
 	if err != nil {
 		return err
 	}
-	googleVerifier, err := auth.NewGoogleVerifier(ctx, settings.GoogleClientIDs, &http.Client{Timeout: googleRequestTimeout})
+	googleVerifier, err := auth.NewGoogleVerifier(
+		ctx,
+		settings.GoogleClientIDs,
+		&http.Client{Timeout: googleRequestTimeout},
+	)
 	if err != nil {
 		return err
 	}

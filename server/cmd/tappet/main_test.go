@@ -42,7 +42,12 @@ func startCommand(t *testing.T) (address string, result <-chan error) {
 
 	results := make(chan error, 1)
 	go func() { results <- run() }()
-	require.Eventually(t, func() bool { return addressPattern.MatchString(logs.String()) }, time.Minute, time.Millisecond)
+	require.Eventually(
+		t,
+		func() bool { return addressPattern.MatchString(logs.String()) },
+		time.Minute,
+		time.Millisecond,
+	)
 	return addressPattern.FindStringSubmatch(logs.String())[1], results
 }
 

@@ -54,7 +54,10 @@ func (controller Controller) createSession(c *gin.Context) {
 		return
 	}
 	server := controller.App.API
-	signIn, err := server.Auth.SignInVerified(c.Request.Context(), auth.VerifiedAccount{Email: request.Email, Defaults: request.Defaults})
+	signIn, err := server.Auth.SignInVerified(
+		c.Request.Context(),
+		auth.VerifiedAccount{Email: request.Email, Defaults: request.Defaults},
+	)
 	if err != nil {
 		c.String(http.StatusBadRequest, err.Error())
 		return

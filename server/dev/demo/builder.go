@@ -79,7 +79,12 @@ func (g *garageBuilder) addBike(bike model.Bike, daysAgo int, odometer float64) 
 }
 
 func (b bikeBuilder) addReading(daysAgo int, odometer float64) *model.OdometerReading {
-	reading := &model.OdometerReading{Record: b.newRecord(daysAgo), BikeID: b.id, Date: b.getDate(daysAgo), Odometer: &odometer}
+	reading := &model.OdometerReading{
+		Record:   b.newRecord(daysAgo),
+		BikeID:   b.id,
+		Date:     b.getDate(daysAgo),
+		Odometer: &odometer,
+	}
 	b.add(api.EntityNameOdometerReadings, reading)
 	return reading
 }
@@ -139,7 +144,12 @@ func (b bikeBuilder) addConfirmedAppointment(daysAhead int, shop *model.Shop, me
 }
 
 func (b bikeBuilder) addStorageSession(daysAgo int, checkedItems ...string) *model.StorageSession {
-	session := &model.StorageSession{Record: b.newRecord(daysAgo), BikeID: b.id, StartedAt: b.getTime(daysAgo), ChecklistState: map[string]bool{}}
+	session := &model.StorageSession{
+		Record:         b.newRecord(daysAgo),
+		BikeID:         b.id,
+		StartedAt:      b.getTime(daysAgo),
+		ChecklistState: map[string]bool{},
+	}
 	for _, item := range checkedItems {
 		session.ChecklistState[item] = true
 	}
@@ -149,7 +159,12 @@ func (b bikeBuilder) addStorageSession(daysAgo int, checkedItems ...string) *mod
 
 func (b bikeBuilder) addBatteryCheck(session *model.StorageSession, daysAgo int, voltage float64, note string) {
 	b.add(api.EntityNameBatteryChecks, &model.BatteryCheck{
-		Record: b.newRecord(daysAgo), BikeID: b.id, SessionID: session.ID, Date: b.getDate(daysAgo), Voltage: &voltage, Note: note,
+		Record:    b.newRecord(daysAgo),
+		BikeID:    b.id,
+		SessionID: session.ID,
+		Date:      b.getDate(daysAgo),
+		Voltage:   &voltage,
+		Note:      note,
 	})
 }
 

@@ -23,6 +23,13 @@ func TestEachStartLeavesOneGarageWithGeneralSchedules(t *testing.T) {
 	}
 
 	var nicknames []string
-	require.NoError(t, server.DB.Model(&model.Bike{}).Where("template_id IS NULL").Order("created_at").Pluck("nickname", &nicknames).Error)
+	require.NoError(
+		t,
+		server.DB.Model(&model.Bike{}).
+			Where("template_id IS NULL").
+			Order("created_at").
+			Pluck("nickname", &nicknames).
+			Error,
+	)
 	assert.Equal(t, []string{"Daily", "Big Red", "Sunday"}, nicknames)
 }

@@ -31,7 +31,11 @@ var (
 )
 
 // toModel returns the job, counted from the bike's first reading.
-func (job generalJob) toModel(record model.Record, unit string, firstReading *model.OdometerReading) *model.MaintenanceJob {
+func (job generalJob) toModel(
+	record model.Record,
+	unit string,
+	firstReading *model.OdometerReading,
+) *model.MaintenanceJob {
 	distanceInterval := job.miles
 	if unit == "km" {
 		distanceInterval = job.kilometers

@@ -17,7 +17,7 @@ const (
 	maintenanceDatabaseName = "postgres"
 	unknownDatabaseSQLState = "3D000"
 
-	connectionAdvice = `Start PostgreSQL (for example "brew services start postgresql" or "sudo service postgresql start"),
+	connectionAdvice = `Start PostgreSQL ("brew services start postgresql" or "sudo service postgresql start"),
 or set DATABASE_URL to a server where you may create databases:
 
   DATABASE_URL="postgres://user:password@localhost:5432/tappet_dev?sslmode=disable" npm run dev`

@@ -17,7 +17,10 @@ type Verifier struct{}
 func (Verifier) Verify(_ context.Context, idToken string) (auth.GoogleIdentity, error) {
 	email, hasPrefix := strings.CutPrefix(idToken, "dev-google:")
 	if !hasPrefix {
-		return auth.GoogleIdentity{}, apperror.New(api.ErrorCodeGoogleTokenInvalid, "idToken must be dev-google:<email>")
+		return auth.GoogleIdentity{}, apperror.New(
+			api.ErrorCodeGoogleTokenInvalid,
+			"idToken must be dev-google:<email>",
+		)
 	}
 	return auth.GoogleIdentity{Subject: idToken, Email: email, IsAuthoritative: true}, nil
 }

@@ -37,7 +37,11 @@ type Service struct {
 
 // Send emails the request email.ID and returns it with its new status. An SMTP failure is the
 // status `failed`, not an error. A repeated or parallel call returns the first call's outcome.
-func (s Service) Send(ctx context.Context, rider model.User, email api.AppointmentEmail) (model.AppointmentRequest, error) {
+func (s Service) Send(
+	ctx context.Context,
+	rider model.User,
+	email api.AppointmentEmail,
+) (model.AppointmentRequest, error) {
 	if err := validateEmail(email); err != nil {
 		return model.AppointmentRequest{}, err
 	}
@@ -52,7 +56,8 @@ func (s Service) Send(ctx context.Context, rider model.User, email api.Appointme
 	// The outcome must be stored even if the device disconnects, or its retry would send again.
 	ctx = context.WithoutCancel(ctx)
 	if err := s.consumeLimits(ctx, rider); err != nil {
-		return model.AppointmentRequest{}, errors.Join(err, s.DB.WithContext(ctx).Delete(&appointmentClaim{AppointmentID: email.ID}).Error)
+		releaseErr := s.DB.WithContext(ctx).Delete(&appointmentClaim{AppointmentID: email.ID}).Error
+		return model.AppointmentRequest{}, errors.Join(err, releaseErr)
 	}
 	if err := s.MailSender.Send(ctx, buildMessage(email, shopAddress, rider.Email)); err != nil {
 		s.Logger.WarnContext(ctx, "appointment email failed", "error", err)

@@ -33,7 +33,12 @@ type fixture struct {
 
 func newFixture(t *testing.T, options ...testserver.Option) fixture {
 	server := testserver.Start(t, options...)
-	f := fixture{server: server, rider: testsync.NewDevice(server.SignUp()), bike: testsync.NewBike(), shop: testsync.NewShop().With("email", shopAddress)}
+	f := fixture{
+		server: server,
+		rider:  testsync.NewDevice(server.SignUp()),
+		bike:   testsync.NewBike(),
+		shop:   testsync.NewShop().With("email", shopAddress),
+	}
 	f.rider.Push(testsync.Changes{"bikes": {f.bike}, "shops": {f.shop}})
 	return f
 }
@@ -63,8 +68,13 @@ func TestShopGetsThePreviewedTextAndCanReplyToTheRider(t *testing.T) {
 
 	actual := f.server.Inbox.ListMessages("")[0]
 	expected := inbox.Message{
-		To: shopAddress, From: "hello@tappet.test", ReplyTo: f.rider.User.Email, Subject: email.Subject, Headers: actual.Headers,
-		Text: email.Body + "\n\n--\nSent with Tappet, a motorcycle maintenance app. Reply to this email to reach the rider.\n",
+		To:      shopAddress,
+		From:    "hello@tappet.test",
+		ReplyTo: f.rider.User.Email,
+		Subject: email.Subject,
+		Headers: actual.Headers,
+		Text: email.Body + "\n\n--\n" +
+			"Sent with Tappet, a motorcycle maintenance app. Reply to this email to reach the rider.\n",
 	}
 	assert.Equal(t, expected, actual)
 }
@@ -93,7 +103,10 @@ func TestParallelCallsOnTwoInstancesSendOneEmail(t *testing.T) {
 	email := f.createDraft()
 	clients := []testserver.Client{f.rider.Client, f.rider.WithServer(f.server.StartInstance())}
 
-	responses := testserver.SendInParallel(20, func(index int) testserver.Response { return clients[index%2].Post("/appointments", email) })
+	responses := testserver.SendInParallel(
+		20,
+		func(index int) testserver.Response { return clients[index%2].Post("/appointments", email) },
+	)
 
 	for _, response := range responses {
 		assert.Equal(t, api.AppointmentStatusSent, getStatus(response))
@@ -150,7 +163,11 @@ func TestHangingSMTPServerFailsTheRequest(t *testing.T) {
 func TestSendThatAKilledServerLeftUnfinishedFailsBeforeItIsSentAgain(t *testing.T) {
 	f := newFixture(t)
 	email := f.createDraft()
-	expiredClaim := map[string]any{"appointment_id": email.ID, "user_id": f.rider.User.ID, "expires_at": f.server.Clock.Now()}
+	expiredClaim := map[string]any{
+		"appointment_id": email.ID,
+		"user_id":        f.rider.User.ID,
+		"expires_at":     f.server.Clock.Now(),
+	}
 	require.NoError(t, f.server.DB.Table("appointment_claims").Create(expiredClaim).Error)
 
 	assert.Equal(t, api.AppointmentStatusFailed, getStatus(f.send(email)))
@@ -202,6 +219,10 @@ func TestBlankOrLongTextIsRefusedByName(t *testing.T) {
 		{ID: id, Subject: "Service", Body: ""}:                          "body",
 		{ID: id, Subject: "Service", Body: strings.Repeat("é", 20_001)}: "body",
 	} {
-		assert.Equal(t, &expectedField, f.send(email).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField).Field)
+		assert.Equal(
+			t,
+			&expectedField,
+			f.send(email).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField).Field,
+		)
 	}
 }

@@ -23,9 +23,12 @@ const (
 )
 
 var (
-	errShopEmailMissing = apperror.New(api.ErrorCodeShopEmailMissing, "the appointment request has no shop with an email address")
-	errAlreadyClaimed   = errors.New("another call is sending the appointment request")
-	errAlreadySent      = errors.New("the appointment request was sent")
+	errShopEmailMissing = apperror.New(
+		api.ErrorCodeShopEmailMissing,
+		"the appointment request has no shop with an email address",
+	)
+	errAlreadyClaimed = errors.New("another call is sending the appointment request")
+	errAlreadySent    = errors.New("the appointment request was sent")
 )
 
 // appointmentClaim exists while one call sends a request. It is a row and not a database lock,
@@ -49,7 +52,11 @@ func (s Service) acquireClaim(ctx context.Context, userID, requestID uuid.UUID) 
 		if shopAddress, err = findShopAddress(tx, request); err != nil {
 			return err
 		}
-		claim := appointmentClaim{AppointmentID: requestID, UserID: userID, ExpiresAt: s.GetCurrentTime().Add(claimLifetime)}
+		claim := appointmentClaim{
+			AppointmentID: requestID,
+			UserID:        userID,
+			ExpiresAt:     s.GetCurrentTime().Add(claimLifetime),
+		}
 		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&claim)
 		if insertion.Error == nil && insertion.RowsAffected == 0 {
 			return errAlreadyClaimed
@@ -60,7 +67,11 @@ func (s Service) acquireClaim(ctx context.Context, userID, requestID uuid.UUID) 
 }
 
 // releaseClaim stores the outcome of a send and ends its claim, in one transaction.
-func (s Service) releaseClaim(ctx context.Context, userID, requestID uuid.UUID, status api.AppointmentStatus) (request model.AppointmentRequest, err error) {
+func (s Service) releaseClaim(
+	ctx context.Context,
+	userID, requestID uuid.UUID,
+	status api.AppointmentStatus,
+) (request model.AppointmentRequest, err error) {
 	err = store.UpdateAccount(ctx, s.DB, userID, func(tx *gorm.DB) error {
 		if request, err = store.FindRecord[model.AppointmentRequest](tx, userID, requestID); err != nil {
 			return err

@@ -98,7 +98,11 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 // and then the device holds the only copy of the rider's records.
 func (s *Service) explainMissingRow(ctx context.Context, userID uuid.UUID) error {
 	var markerCount int64
-	err := s.db.WithContext(ctx).Model(&accountDeletionMarker{}).Where("id_hash = ?", hashUserID(userID)).Count(&markerCount).Error
+	err := s.db.WithContext(ctx).
+		Model(&accountDeletionMarker{}).
+		Where("id_hash = ?", hashUserID(userID)).
+		Count(&markerCount).
+		Error
 	switch {
 	case err != nil:
 		return fmt.Errorf("read deletion marker: %w", err)

@@ -20,8 +20,10 @@ func deleteAccount(client testserver.Client) {
 func signUpWithGarage(server *testserver.Server) testserver.Client {
 	device, garage := testsync.NewDevice(server.SignUp()), testsync.NewGarage()
 	device.Push(garage)
-	device.Post("/bikes/"+garage["bikes"][0].GetID()+"/links", api.ShareLinkRequest{ID: uuid.New()}).RequireStatus(http.StatusOK)
-	device.Post("/appointments", map[string]any{"id": garage["appointmentRequests"][0].GetID(), "subject": "Service", "body": "Hello"}).
+	device.Post("/bikes/"+garage["bikes"][0].GetID()+"/links", api.ShareLinkRequest{ID: uuid.New()}).
+		RequireStatus(http.StatusOK)
+	requestID := garage["appointmentRequests"][0].GetID()
+	device.Post("/appointments", map[string]any{"id": requestID, "subject": "Service", "body": "Hello"}).
 		RequireStatus(http.StatusOK)
 	return device.Client
 }
@@ -37,9 +39,11 @@ func queryNames(t *testing.T, server *testserver.Server, query string) []string 
 func listTablesThatMention(t *testing.T, server *testserver.Server, user api.User) []string {
 	t.Helper()
 	var tables []string
-	for _, table := range queryNames(t, server, "SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1") {
+	tableNames := queryNames(t, server, "SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1")
+	for _, table := range tableNames {
 		var rowCount int64
-		query := server.DB.Table(table+" AS candidate").Where("strpos(candidate::text, ?) > 0 OR strpos(candidate::text, ?) > 0", user.ID.String(), user.Email)
+		query := server.DB.Table(table+" AS candidate").
+			Where("strpos(candidate::text, ?) > 0 OR strpos(candidate::text, ?) > 0", user.ID.String(), user.Email)
 		require.NoError(t, query.Count(&rowCount).Error)
 		if rowCount > 0 {
 			tables = append(tables, table)
@@ -51,7 +55,11 @@ func listTablesThatMention(t *testing.T, server *testserver.Server, user api.Use
 func TestDeletionLeavesNoRowOfTheAccount(t *testing.T) {
 	server := testserver.Start(t)
 	client := signUpWithGarage(server)
-	require.Subset(t, listTablesThatMention(t, server, client.User), []string{"users", "sessions", "battery_checks", "share_links"})
+	require.Subset(
+		t,
+		listTablesThatMention(t, server, client.User),
+		[]string{"users", "sessions", "battery_checks", "share_links"},
+	)
 
 	deleteAccount(client)
 
@@ -78,7 +86,12 @@ func TestEveryTableCascadesFromUsersOrHoldsNoAccountData(t *testing.T) {
 		)`)
 
 	assert.ElementsMatch(t, []string{
-		"account_deletion_markers", "goose_db_version", "rate_limit_counters", "schedule_templates", "sign_in_codes", "template_jobs",
+		"account_deletion_markers",
+		"goose_db_version",
+		"rate_limit_counters",
+		"schedule_templates",
+		"sign_in_codes",
+		"template_jobs",
 	}, actual)
 }
 
@@ -109,7 +122,11 @@ func TestDeletionVoidsAPendingCode(t *testing.T) {
 
 	deleteAccount(client)
 
-	verifyCode(server.NewStranger(), client.User.Email, code).RequireError(http.StatusBadRequest, api.ErrorCodeCodeExpired)
+	verifyCode(
+		server.NewStranger(),
+		client.User.Email,
+		code,
+	).RequireError(http.StatusBadRequest, api.ErrorCodeCodeExpired)
 }
 
 func TestTimeZoneIsStored(t *testing.T) {
@@ -123,8 +140,11 @@ func TestTimeZoneIsStored(t *testing.T) {
 func TestTimeZoneMustBeAnIANAName(t *testing.T) {
 	client := testserver.Start(t).SignUp()
 
-	for _, timeZone := range []string{"", "Local", "Mars/Olympus", "../UTC", "UTC\x00", "Europe", "Europe//Rome", "./UTC", "localtime", "posix/UTC"} {
-		actual := client.Send(http.MethodPatch, "/me", api.UserUpdate{TimeZone: timeZone}).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
+	for _, timeZone := range []string{
+		"", "Local", "Mars/Olympus", "../UTC", "UTC\x00", "Europe", "Europe//Rome", "./UTC", "localtime", "posix/UTC",
+	} {
+		actual := client.Send(http.MethodPatch, "/me", api.UserUpdate{TimeZone: timeZone}).
+			RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
 		assert.Equal(t, new("timeZone"), actual.Field)
 	}
 }

@@ -29,7 +29,11 @@ var (
 
 	errCodeInvalid      = apperror.New(api.ErrorCodeCodeInvalid, "the sign-in code is wrong")
 	errCodeExpired      = apperror.New(api.ErrorCodeCodeExpired, "the sign-in code has expired or was used")
-	errAttemptsExceeded = apperror.NewLimitExceeded(api.ErrorCodeCodeAttemptsExceeded, maxAttemptCount, "the sign-in code is void after too many wrong attempts")
+	errAttemptsExceeded = apperror.NewLimitExceeded(
+		api.ErrorCodeCodeAttemptsExceeded,
+		maxAttemptCount,
+		"the sign-in code is void after too many wrong attempts",
+	)
 )
 
 // signInCode is the one pending code of an address.
@@ -61,18 +65,26 @@ func (s *Service) SendCode(ctx context.Context, rawEmail, clientIP string) error
 	if err != nil {
 		return err
 	}
-	// The send outlives a disconnect, so that a client cannot earn a refund for a delivered email.
+	// The send outlives a disconnect, so that a client cannot get a refund for a delivered email.
 	ctx = context.WithoutCancel(ctx)
 	if err := s.mailSender.Send(ctx, message); err != nil {
 		// Retries during a mail outage must not lock the rider out once it ends.
 		refundErr := s.limiter.Refund(ctx, codesPerAddress, email)
-		return errors.Join(apperror.New(api.ErrorCodeMailUnavailable, "the sign-in code could not be sent"), err, refundErr)
+		return errors.Join(
+			apperror.New(api.ErrorCodeMailUnavailable, "the sign-in code could not be sent"),
+			err,
+			refundErr,
+		)
 	}
 	return nil
 }
 
 // SignInWithCode consumes an emailed code and starts a session, creating the account if needed.
-func (s *Service) SignInWithCode(ctx context.Context, request api.SignInCodeVerification, clientIP string) (SignIn, error) {
+func (s *Service) SignInWithCode(
+	ctx context.Context,
+	request api.SignInCodeVerification,
+	clientIP string,
+) (SignIn, error) {
 	email, err := normalizeEmail(request.Email)
 	if err != nil {
 		return SignIn{}, err

@@ -20,7 +20,13 @@ func TestEmailedCodeStartsASession(t *testing.T) {
 
 	session := testserver.Decode[api.Session](verifyCode(server.NewStranger(), email, receiveCode(t, server, email)))
 
-	expected := api.User{ID: session.User.ID, Email: email, TimeZone: "UTC", CreatedAt: testserver.StartTime, PublicURL: testserver.PublicURL}
+	expected := api.User{
+		ID:        session.User.ID,
+		Email:     email,
+		TimeZone:  "UTC",
+		CreatedAt: testserver.StartTime,
+		PublicURL: testserver.PublicURL,
+	}
 	assert.Equal(t, expected, session.User)
 	assert.Equal(t, expected, testserver.Decode[api.User](server.NewClient(session).Get("/me")))
 }
@@ -62,7 +68,10 @@ func TestInvalidAddressIsRefusedByName(t *testing.T) {
 		"", "rider", "a@example.com, b@example.com", "Rider <a@example.com>",
 		"a@example.com\r\nBcc: b@example.com", "a\x00@example.com", strings.Repeat("a", 250) + "@example.com",
 	} {
-		actual := requestCode(server.NewStranger(), email).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
+		actual := requestCode(
+			server.NewStranger(),
+			email,
+		).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
 		assert.Equal(t, new("email"), actual.Field)
 	}
 	assert.Empty(t, server.Inbox.ListMessages(""))
@@ -73,7 +82,11 @@ func TestMalformedCodeCostsNoAttempt(t *testing.T) {
 	code := receiveCode(t, server, email)
 
 	for _, malformed := range []string{"", "12345", "1234567", "abcdef", "123456\n"} {
-		verifyCode(server.NewStranger(), email, malformed).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
+		verifyCode(
+			server.NewStranger(),
+			email,
+			malformed,
+		).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
 	}
 
 	verifyCode(server.NewStranger(), email, code).RequireStatus(http.StatusOK)
@@ -94,14 +107,22 @@ func TestCodeLastsTenMinutes(t *testing.T) {
 	server.Clock.Advance(10*time.Minute - time.Second)
 	verifyCode(server.NewStranger(), firstEmail, firstCode).RequireStatus(http.StatusOK)
 	server.Clock.Advance(time.Second)
-	verifyCode(server.NewStranger(), secondEmail, secondCode).RequireError(http.StatusBadRequest, api.ErrorCodeCodeExpired)
+	verifyCode(
+		server.NewStranger(),
+		secondEmail,
+		secondCode,
+	).RequireError(http.StatusBadRequest, api.ErrorCodeCodeExpired)
 }
 
 func TestCodeBelongsToOneAddress(t *testing.T) {
 	server := testserver.Start(t)
 	code := receiveCode(t, server, testserver.NewEmail())
 
-	verifyCode(server.NewStranger(), testserver.NewEmail(), code).RequireError(http.StatusBadRequest, api.ErrorCodeCodeExpired)
+	verifyCode(
+		server.NewStranger(),
+		testserver.NewEmail(),
+		code,
+	).RequireError(http.StatusBadRequest, api.ErrorCodeCodeExpired)
 }
 
 func TestFifthWrongCodeVoidsTheCodeUntilANewOneIsRequested(t *testing.T) {
@@ -111,7 +132,11 @@ func TestFifthWrongCodeVoidsTheCodeUntilANewOneIsRequested(t *testing.T) {
 	for range 4 {
 		verifyCode(stranger, email, getWrongCode(code)).RequireError(http.StatusBadRequest, api.ErrorCodeCodeInvalid)
 	}
-	verifyCode(stranger, email, getWrongCode(code)).RequireError(http.StatusTooManyRequests, api.ErrorCodeCodeAttemptsExceeded)
+	verifyCode(
+		stranger,
+		email,
+		getWrongCode(code),
+	).RequireError(http.StatusTooManyRequests, api.ErrorCodeCodeAttemptsExceeded)
 
 	verifyCode(stranger, email, code).RequireError(http.StatusTooManyRequests, api.ErrorCodeCodeAttemptsExceeded)
 	verifyCode(stranger, email, receiveCode(t, server, email)).RequireStatus(http.StatusOK)
@@ -132,7 +157,10 @@ func TestDatabaseHoldsNeitherTheCodeNorTheAddress(t *testing.T) {
 	receiveCode(t, server, email)
 
 	var addressHash, codeHash string
-	require.NoError(t, server.DB.Raw("SELECT address_hash, code_hash FROM sign_in_codes").Row().Scan(&addressHash, &codeHash))
+	require.NoError(
+		t,
+		server.DB.Raw("SELECT address_hash, code_hash FROM sign_in_codes").Row().Scan(&addressHash, &codeHash),
+	)
 
 	assert.Regexp(t, `^[0-9a-f]{64}$`, addressHash)
 	assert.Regexp(t, `^\$2a\$.{56}$`, codeHash)
@@ -142,7 +170,10 @@ func TestMailOutageIsReportedAndUsesNoneOfTheHourlyCodes(t *testing.T) {
 	server, email := testserver.Start(t), testserver.NewEmail()
 	server.Inbox.SetBehavior(email, inbox.Refuse)
 	for range 11 {
-		requestCode(server.NewStranger(), email).RequireError(http.StatusServiceUnavailable, api.ErrorCodeMailUnavailable)
+		requestCode(
+			server.NewStranger(),
+			email,
+		).RequireError(http.StatusServiceUnavailable, api.ErrorCodeMailUnavailable)
 	}
 
 	server.Inbox.SetBehavior(email, inbox.Accept)
@@ -150,27 +181,51 @@ func TestMailOutageIsReportedAndUsesNoneOfTheHourlyCodes(t *testing.T) {
 	requestCode(server.NewStranger(), email).RequireStatus(http.StatusNoContent)
 }
 
-func signInWithDefaults(t *testing.T, server *testserver.Server, email string, defaults api.AccountDefaults) testserver.Response {
+func signInWithDefaults(
+	t *testing.T,
+	server *testserver.Server,
+	email string,
+	defaults api.AccountDefaults,
+) testserver.Response {
 	request := api.SignInCodeVerification{Email: email, Code: receiveCode(t, server, email), Defaults: &defaults}
 	return server.NewStranger().Post("/auth/verify", request)
 }
 
 func TestDefaultsApplyOnlyToANewAccount(t *testing.T) {
 	server, email := testserver.Start(t), testserver.NewEmail()
-	signInWithDefaults(t, server, email, api.AccountDefaults{TimeZone: "Europe/Rome", UnitDefault: "km", CurrencyDefault: "EUR"})
+	signInWithDefaults(
+		t,
+		server,
+		email,
+		api.AccountDefaults{TimeZone: "Europe/Rome", UnitDefault: "km", CurrencyDefault: "EUR"},
+	)
 
-	response := signInWithDefaults(t, server, email, api.AccountDefaults{TimeZone: "Asia/Tokyo", UnitDefault: "mi", CurrencyDefault: "JPY"})
+	response := signInWithDefaults(
+		t,
+		server,
+		email,
+		api.AccountDefaults{TimeZone: "Asia/Tokyo", UnitDefault: "mi", CurrencyDefault: "JPY"},
+	)
 
 	user := testserver.Decode[api.Session](response).User
 	var preferences model.ReminderPrefs
 	require.NoError(t, server.DB.Take(&preferences, "id = ?", user.ID).Error)
-	assert.Equal(t, []string{"Europe/Rome", "km", "EUR"}, []string{user.TimeZone, preferences.UnitDefault, preferences.CurrencyDefault})
+	assert.Equal(
+		t,
+		[]string{"Europe/Rome", "km", "EUR"},
+		[]string{user.TimeZone, preferences.UnitDefault, preferences.CurrencyDefault},
+	)
 }
 
 func TestUnknownDeviceTimeZoneDoesNotBlockSignUp(t *testing.T) {
 	server := testserver.Start(t)
 
-	response := signInWithDefaults(t, server, testserver.NewEmail(), api.AccountDefaults{TimeZone: "Etc/Unknown", UnitDefault: "km", CurrencyDefault: "EUR"})
+	response := signInWithDefaults(
+		t,
+		server,
+		testserver.NewEmail(),
+		api.AccountDefaults{TimeZone: "Etc/Unknown", UnitDefault: "km", CurrencyDefault: "EUR"},
+	)
 
 	assert.Equal(t, "UTC", testserver.Decode[api.Session](response).User.TimeZone)
 }
@@ -182,7 +237,12 @@ func TestInvalidDefaultsAreRefusedByName(t *testing.T) {
 		"defaults.unitDefault":     {UnitDefault: "yd", CurrencyDefault: "EUR"},
 		"defaults.currencyDefault": {UnitDefault: "km", CurrencyDefault: "euro"},
 	} {
-		actual := signInWithDefaults(t, server, testserver.NewEmail(), defaults).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
+		actual := signInWithDefaults(
+			t,
+			server,
+			testserver.NewEmail(),
+			defaults,
+		).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
 		assert.Equal(t, &expectedField, actual.Field)
 	}
 }

@@ -16,7 +16,11 @@ type GoogleResult struct {
 
 // SignInWithGoogle starts a session for a linked or authoritative Google account. Any other one
 // gets an emailed code, which SignInWithCode takes together with the ID token.
-func (s *Service) SignInWithGoogle(ctx context.Context, request api.GoogleSignInRequest, clientIP string) (GoogleResult, error) {
+func (s *Service) SignInWithGoogle(
+	ctx context.Context,
+	request api.GoogleSignInRequest,
+	clientIP string,
+) (GoogleResult, error) {
 	if err := validateDefaults(request.Defaults); err != nil {
 		return GoogleResult{}, err
 	}

@@ -45,7 +45,8 @@ func (k keyTransport) RoundTrip(*http.Request) (*http.Response, error) {
 	}
 	recorder := httptest.NewRecorder()
 	modulus := base64.RawURLEncoding.EncodeToString(getGoogleKey().N.Bytes())
-	err := json.NewEncoder(recorder).Encode(map[string]any{"keys": []any{map[string]string{"kid": "key-1", "n": modulus, "e": "AQAB"}}})
+	err := json.NewEncoder(recorder).
+		Encode(map[string]any{"keys": []any{map[string]string{"kid": "key-1", "n": modulus, "e": "AQAB"}}})
 	return recorder.Result(), err
 }
 
@@ -96,7 +97,9 @@ func getUserID(response testserver.Response) uuid.UUID {
 func TestGmailAccountSignsUpWithoutACode(t *testing.T) {
 	server, email := startWithGoogle(t), newGmailAddress()
 
-	session := testserver.Decode[api.Session](signInWithGoogle(server, signClaims(t, newClaims(strings.ToUpper(email)))))
+	session := testserver.Decode[api.Session](
+		signInWithGoogle(server, signClaims(t, newClaims(strings.ToUpper(email)))),
+	)
 
 	assert.Equal(t, email, testserver.Decode[api.User](server.NewClient(session).Get("/me")).Email)
 }
@@ -122,7 +125,10 @@ func TestGoogleAccountIsIdentifiedBySubject(t *testing.T) {
 func TestParallelFirstSignInsCreateOneAccount(t *testing.T) {
 	server, idToken := startWithGoogle(t), signClaims(t, newClaims(newGmailAddress()))
 
-	responses := testserver.SendInParallel(6, func(int) testserver.Response { return signInWithGoogle(server, idToken) })
+	responses := testserver.SendInParallel(
+		6,
+		func(int) testserver.Response { return signInWithGoogle(server, idToken) },
+	)
 
 	for _, response := range responses {
 		assert.Equal(t, getUserID(responses[0]), getUserID(response))
@@ -150,7 +156,11 @@ func TestCodeSentWithTheIDTokenLinksTheGoogleAccount(t *testing.T) {
 	idToken := signClaims(t, newClaims(user.Email))
 	signInWithGoogle(server, idToken).RequireStatus(http.StatusAccepted)
 
-	request := api.SignInCodeVerification{Email: user.Email, Code: readLatestCode(t, server, user.Email), GoogleIDToken: &idToken}
+	request := api.SignInCodeVerification{
+		Email:         user.Email,
+		Code:          readLatestCode(t, server, user.Email),
+		GoogleIDToken: &idToken,
+	}
 	server.NewStranger().Post("/auth/verify", request).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, user.ID, getUserID(signInWithGoogle(server, idToken)))
@@ -170,7 +180,10 @@ func TestGoogleAccountWithAnotherAddressCannotBeLinked(t *testing.T) {
 	server, email := startWithGoogle(t), testserver.NewEmail()
 	idToken := signClaims(t, newClaims(newGmailAddress()))
 
-	response := server.NewStranger().Post("/auth/verify", api.SignInCodeVerification{Email: email, Code: receiveCode(t, server, email), GoogleIDToken: &idToken})
+	response := server.NewStranger().
+		Post("/auth/verify", api.SignInCodeVerification{
+			Email: email, Code: receiveCode(t, server, email), GoogleIDToken: &idToken,
+		})
 
 	response.RequireError(http.StatusBadRequest, api.ErrorCodeGoogleTokenInvalid)
 }

@@ -39,14 +39,21 @@ func TestFiftyParallelGuessesGetFiveAttempts(t *testing.T) {
 	})
 
 	// The fifth attempt is the first to answer code_attempts_exceeded.
-	assert.Equal(t, map[api.ErrorCode]int{api.ErrorCodeCodeInvalid: 4, api.ErrorCodeCodeAttemptsExceeded: 46}, countErrorCodes(responses))
+	assert.Equal(
+		t,
+		map[api.ErrorCode]int{api.ErrorCodeCodeInvalid: 4, api.ErrorCodeCodeAttemptsExceeded: 46},
+		countErrorCodes(responses),
+	)
 }
 
 func TestParallelUsesOfTheRightCodeGiveOneSession(t *testing.T) {
 	server, email := testserver.Start(t), testserver.NewEmail()
 	code := receiveCode(t, server, email)
 
-	responses := testserver.SendInParallel(5, func(int) testserver.Response { return verifyCode(server.NewStranger(), email, code) })
+	responses := testserver.SendInParallel(
+		5,
+		func(int) testserver.Response { return verifyCode(server.NewStranger(), email, code) },
+	)
 
 	assert.Equal(t, map[api.ErrorCode]int{"": 1, api.ErrorCodeCodeExpired: 4}, countErrorCodes(responses))
 }
@@ -70,7 +77,10 @@ func TestCodeLimitEndsAfterAnHour(t *testing.T) {
 	}
 
 	server.Clock.Advance(time.Hour - time.Second)
-	refusal := requestCode(server.NewStranger(), email).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	refusal := requestCode(
+		server.NewStranger(),
+		email,
+	).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 	assert.Equal(t, new(10), refusal.Limit)
 	server.Clock.Advance(time.Second)
 	requestCode(server.NewStranger(), email).RequireStatus(http.StatusNoContent)

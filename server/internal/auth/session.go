@@ -65,7 +65,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	db, now := s.db.WithContext(ctx), s.getCurrentTime()
 
 	var expiresAt time.Time
-	err := db.Raw("SELECT expires_at FROM sessions WHERE id = ? AND user_id = ?", session.ID.String(), session.UserID.String()).Row().Scan(&expiresAt)
+	err := db.Raw("SELECT expires_at FROM sessions WHERE id = ? AND user_id = ?",
+		session.ID.String(), session.UserID.String()).Row().Scan(&expiresAt)
 	switch {
 	case errors.Is(err, sql.ErrNoRows):
 		return Session{}, s.explainMissingRow(ctx, session.UserID)
@@ -95,7 +96,8 @@ func (s *Service) SignOut(ctx context.Context, session Session) error {
 
 // SetPushToken sets the push token of session, or clears it when pushToken is nil or empty.
 func (s *Service) SetPushToken(ctx context.Context, session Session, pushToken *string) error {
-	if pushToken != nil && (len(*pushToken) > maxPushTokenLength || strings.ContainsFunc(*pushToken, unicode.IsControl)) {
+	if pushToken != nil &&
+		(len(*pushToken) > maxPushTokenLength || strings.ContainsFunc(*pushToken, unicode.IsControl)) {
 		return apperror.NewInvalidField("token", "token must be at most 2000 printable characters")
 	}
 	// A token names a device, so it leaves any earlier session there. Otherwise a device that
@@ -121,7 +123,8 @@ func (s *Service) createSession(db *gorm.DB, user model.User) (SignIn, error) {
 
 func (s *Service) parseToken(token string) (session Session, isValid bool) {
 	var claims jwt.RegisteredClaims
-	if _, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil }); err != nil {
+	getKey := func(*jwt.Token) (any, error) { return s.secret, nil }
+	if _, err := tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
 		return Session{}, false
 	}
 	sessionID, sessionIDErr := uuid.Parse(claims.ID)

@@ -35,7 +35,9 @@ func TestSignOutEndsOnlyThatSessionOnEveryInstance(t *testing.T) {
 
 	phone.Send(http.MethodDelete, "/auth/session", nil).RequireStatus(http.StatusNoContent)
 
-	phone.WithServer(server.StartInstance()).Get("/me").RequireError(http.StatusUnauthorized, api.ErrorCodeSessionExpired)
+	phone.WithServer(server.StartInstance()).
+		Get("/me").
+		RequireError(http.StatusUnauthorized, api.ErrorCodeSessionExpired)
 	laptop.Get("/me").RequireStatus(http.StatusOK)
 }
 
@@ -60,7 +62,10 @@ func TestSessionExpiryIsNotWrittenWithinADay(t *testing.T) {
 	client.Get("/me").RequireStatus(http.StatusOK)
 
 	var expiresAt time.Time
-	require.NoError(t, server.DB.Raw("SELECT expires_at FROM sessions WHERE user_id = ?", client.User.ID).Row().Scan(&expiresAt))
+	require.NoError(
+		t,
+		server.DB.Raw("SELECT expires_at FROM sessions WHERE user_id = ?", client.User.ID).Row().Scan(&expiresAt),
+	)
 	assert.Equal(t, testserver.StartTime.Add(90*day), expiresAt.UTC())
 }
 
@@ -71,7 +76,8 @@ func TestTokenWithoutTheServersSignatureIsRefused(t *testing.T) {
 	require.NoError(t, err)
 	unsigned, err := jwt.NewWithClaims(jwt.SigningMethodNone, claims).SignedString(jwt.UnsafeAllowNoneSignatureType)
 	require.NoError(t, err)
-	signedWithAnotherKey, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte("another secret"))
+	signedWithAnotherKey, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).
+		SignedString([]byte("another secret"))
 	require.NoError(t, err)
 
 	for _, client.Token = range []string{"not-a-token", unsigned, signedWithAnotherKey} {

@@ -47,7 +47,7 @@ func Load(ctx context.Context, db *gorm.DB) (*Catalog, error) {
 }
 
 func replaceRows(tx *gorm.DB, files []scheduleFile) error {
-	// Instances that start together take turns.
+	// The lock serializes instances that start together.
 	if err := tx.Exec("LOCK TABLE schedule_templates IN EXCLUSIVE MODE").Error; err != nil {
 		return err
 	}

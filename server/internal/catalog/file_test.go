@@ -54,7 +54,15 @@ func TestMilesAndKilometersAgreeWithinTenPercent(t *testing.T) {
 			pairs := [][2]*int{{job.IntervalMiles, job.IntervalKilometers}, {job.FirstAtMiles, job.FirstAtKilometers}}
 			for _, pair := range pairs {
 				if miles, kilometers := pair[0], pair[1]; miles != nil && kilometers != nil {
-					assert.InEpsilon(t, float64(*miles)*kilometersPerMile, *kilometers, 0.1, "%s %s", file.Model, job.Key)
+					assert.InEpsilon(
+						t,
+						float64(*miles)*kilometersPerMile,
+						*kilometers,
+						0.1,
+						"%s %s",
+						file.Model,
+						job.Key,
+					)
 				}
 			}
 		}

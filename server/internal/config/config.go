@@ -125,7 +125,10 @@ func validatePublicURL(publicURL string) error {
 func validateSecret(secret string) error {
 	distinctBytes := slices.Compact(slices.Sorted(slices.Values([]byte(secret))))
 	if len(secret) < minSecretLength || len(distinctBytes) < minDistinctSecretByteCount {
-		return fmt.Errorf("JWT_SECRET must be at least %d random characters; generate one with `openssl rand -hex 32`", minSecretLength)
+		return fmt.Errorf(
+			"JWT_SECRET must be at least %d random characters; generate one with `openssl rand -hex 32`",
+			minSecretLength,
+		)
 	}
 	return nil
 }

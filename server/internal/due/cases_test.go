@@ -146,7 +146,9 @@ func TestEvaluateBikeMatchesSharedCases(t *testing.T) {
 				SoonDays:         testCase.SoonDays,
 			}
 
-			actual := toCaseResult(due.EvaluateBike(buildCaseBike(t, testCase), thresholds, parseDate(t, testCase.CurrentDate)))
+			actual := toCaseResult(
+				due.EvaluateBike(buildCaseBike(t, testCase), thresholds, parseDate(t, testCase.CurrentDate)),
+			)
 
 			if testCase.Expected.NearerLimit == "" {
 				actual.NearerLimit = ""

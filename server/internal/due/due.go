@@ -145,7 +145,10 @@ func (evaluator jobEvaluator) listLimits(job Job, lastDone LastDone) []Limit {
 	}
 	if job.MonthInterval != nil {
 		startDate := cmp.Or(lastDone.Date, &job.BaselineDate)
-		limits = append(limits, newTimeLimit(*startDate, evaluator.today, *job.MonthInterval, evaluator.thresholds.SoonDays))
+		limits = append(
+			limits,
+			newTimeLimit(*startDate, evaluator.today, *job.MonthInterval, evaluator.thresholds.SoonDays),
+		)
 	}
 	return limits
 }

@@ -58,7 +58,11 @@ func TestEvaluateBikeSortsTheMostUrgentJobFirst(t *testing.T) {
 }
 
 func TestDueDashValueIsOnTheCurrentOdometer(t *testing.T) {
-	bike := due.Bike{Unit: due.UnitMiles, Readings: buildReplacedReadings(), Jobs: []due.Job{buildDistanceJob("oil", 10000)}}
+	bike := due.Bike{
+		Unit:     due.UnitMiles,
+		Readings: buildReplacedReadings(),
+		Jobs:     []due.Job{buildDistanceJob("oil", 10000)},
+	}
 
 	limit := due.EvaluateBike(bike, thresholds, startDate).Jobs[0].NearerLimit
 
@@ -96,7 +100,10 @@ func BenchmarkEvaluateBikeWith1000Logs(b *testing.B) {
 	}
 	for index := range 1000 {
 		dash := due.Values{Distance: new(float64(index * 50))}
-		bike.Logs = append(bike.Logs, due.Log{Position: getPosition(index), Dash: dash, JobIDs: []string{strconv.Itoa(index % 20)}})
+		bike.Logs = append(
+			bike.Logs,
+			due.Log{Position: getPosition(index), Dash: dash, JobIDs: []string{strconv.Itoa(index % 20)}},
+		)
 	}
 	for b.Loop() {
 		due.EvaluateBike(bike, thresholds, startDate)

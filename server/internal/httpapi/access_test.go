@@ -83,7 +83,12 @@ func TestAnotherAccountsIDAnswersLikeAnUnknownOne(t *testing.T) {
 	}
 
 	for _, operation := range operations {
-		require.Contains(t, slices.Collect(maps.Keys(ownedIDByOperation)), operation.id, "add a record for the new operation")
+		require.Contains(
+			t,
+			slices.Collect(maps.Keys(ownedIDByOperation)),
+			operation.id,
+			"add a record for the new operation",
+		)
 		other := server.SignUp()
 		expected := send(operation, other, uuid.NewString()).RequireStatus(http.StatusNotFound)
 		actual := send(operation, other, ownedIDByOperation[operation.id]).RequireStatus(http.StatusNotFound)
@@ -99,13 +104,28 @@ func TestAnotherAccountsIDAnswersLikeAnUnknownOne(t *testing.T) {
 
 func TestNoOperationFailsInternallyOnMalformedInput(t *testing.T) {
 	server := testserver.Start(t)
-	bodies := []string{"", "null", "[]", "{", `{"id":7,"email":7,"token":7}`, `{"id":"\u0000","email":"\u0000","idToken":"\u0000","timeZone":"\u0000"}`, "\xff"}
+	bodies := []string{
+		"",
+		"null",
+		"[]",
+		"{",
+		`{"id":7,"email":7,"token":7}`,
+		`{"id":"\u0000","email":"\u0000","idToken":"\u0000","timeZone":"\u0000"}`,
+		"\xff",
+	}
 
 	for _, operation := range listOperations(t) {
 		client := server.SignUp()
 		for _, body := range bodies {
 			for _, id := range []string{uuid.NewString(), "not-a-uuid"} {
-				assert.Less(t, operation.send(client, id, []byte(body)).Status, http.StatusInternalServerError, "%s %q", operation.id, body)
+				assert.Less(
+					t,
+					operation.send(client, id, []byte(body)).Status,
+					http.StatusInternalServerError,
+					"%s %q",
+					operation.id,
+					body,
+				)
 			}
 		}
 	}

@@ -18,17 +18,24 @@ func TestLogsHoldRoutePatternsButNoTokenCodeAddressOrNote(t *testing.T) {
 	shopAddress, note := garage["shops"][0]["email"].(string), garage["serviceLogs"][0]["notes"].(string)
 	requestCode(server, email)
 	code, _ := server.Inbox.ListMessages(email)[0].FindSignInCode()
-	session := testserver.Decode[api.Session](server.NewStranger().Post("/auth/verify", api.SignInCodeVerification{Email: email, Code: code}))
+	session := testserver.Decode[api.Session](
+		server.NewStranger().Post("/auth/verify", api.SignInCodeVerification{Email: email, Code: code}),
+	)
 	rider := testsync.NewDevice(server.NewClient(session))
 	rider.Push(garage)
-	link := testserver.Decode[api.ShareLink](rider.Post("/bikes/"+garage["bikes"][0].GetID()+"/links", api.ShareLinkRequest{ID: uuid.New()}))
+	link := testserver.Decode[api.ShareLink](
+		rider.Post("/bikes/"+garage["bikes"][0].GetID()+"/links", api.ShareLinkRequest{ID: uuid.New()}),
+	)
 	rider.Get("/public/" + link.Token).RequireStatus(http.StatusOK)
 	rider.Get("/history/" + link.Token)
 	// The SMTP server's refusals quote the recipient.
 	server.Inbox.SetBehavior(email, inbox.Refuse)
 	server.Inbox.SetBehavior(shopAddress, inbox.Refuse)
 	requestCode(server, email).RequireStatus(http.StatusServiceUnavailable)
-	rider.Post("/appointments", map[string]any{"id": garage["appointmentRequests"][0].GetID(), "subject": "Service", "body": note})
+	rider.Post(
+		"/appointments",
+		map[string]any{"id": garage["appointmentRequests"][0].GetID(), "subject": "Service", "body": note},
+	)
 	server.Stop()
 
 	logs := server.Logs.String()

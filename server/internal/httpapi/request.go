@@ -14,7 +14,11 @@ import (
 
 const maxBodySize = 4 << 20
 
-var errBodyTooLarge = apperror.NewLimitExceeded(api.ErrorCodeBodyTooLarge, maxBodySize, "the request body exceeds 4 MiB")
+var errBodyTooLarge = apperror.NewLimitExceeded(
+	api.ErrorCodeBodyTooLarge,
+	maxBodySize,
+	"the request body exceeds 4 MiB",
+)
 
 func limitBody(c *gin.Context) {
 	if c.Request.ContentLength > maxBodySize {

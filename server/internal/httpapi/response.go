@@ -42,7 +42,7 @@ func abortWithError(c *gin.Context, err error) {
 	c.Abort()
 }
 
-// writeErrors is the only place that turns an error into a response.
+// writeErrors is the only function that turns an error into a response.
 func writeErrors(c *gin.Context) {
 	c.Next()
 	if lastError := c.Errors.Last(); lastError != nil && !c.Writer.Written() {

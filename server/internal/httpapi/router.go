@@ -45,10 +45,16 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 	if options.IsAllowedOrigin != nil {
 		router.Use(cors.New(cors.Config{
 			AllowOriginFunc: options.IsAllowedOrigin,
-			AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
-			AllowHeaders:    []string{"Authorization", "Content-Type", "If-None-Match"},
-			ExposeHeaders:   []string{"ETag"},
-			MaxAge:          time.Hour,
+			AllowMethods: []string{
+				http.MethodGet,
+				http.MethodPost,
+				http.MethodPut,
+				http.MethodPatch,
+				http.MethodDelete,
+			},
+			AllowHeaders:  []string{"Authorization", "Content-Type", "If-None-Match"},
+			ExposeHeaders: []string{"ETag"},
+			MaxAge:        time.Hour,
 		}))
 	}
 	router.NoRoute(writeErrors, server.serveWebApp)

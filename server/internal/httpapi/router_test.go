@@ -51,7 +51,11 @@ func TestDatabaseFailureIsNeitherASessionFailureNorDisclosed(t *testing.T) {
 
 	require.NoError(t, database.Close(server.DB))
 
-	assert.Equal(t, "internal error", client.Get("/me").RequireError(http.StatusInternalServerError, api.ErrorCodeInternalError).Message)
+	assert.Equal(
+		t,
+		"internal error",
+		client.Get("/me").RequireError(http.StatusInternalServerError, api.ErrorCodeInternalError).Message,
+	)
 }
 
 func TestPanicGivesTheCommonErrorShapeAndIsLogged(t *testing.T) {
@@ -66,7 +70,11 @@ func TestPanicGivesTheCommonErrorShapeAndIsLogged(t *testing.T) {
 func TestBodyOverTheLimitIsRefusedByName(t *testing.T) {
 	response := testserver.Start(t).NewStranger().Post("/auth/code", bytes.Repeat([]byte(" "), maxBodySize+1))
 
-	assert.Equal(t, new(maxBodySize), response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge).Limit)
+	assert.Equal(
+		t,
+		new(maxBodySize),
+		response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge).Limit,
+	)
 }
 
 func TestChunkedBodyOverTheLimitIsRefused(t *testing.T) {

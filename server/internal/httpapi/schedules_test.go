@@ -15,7 +15,10 @@ import (
 func TestScheduleCatalogHoldsTheManualsOwnFigures(t *testing.T) {
 	catalog := testserver.Decode[api.ScheduleCatalog](testserver.Start(t).NewStranger().Get("/schedules"))
 
-	index := slices.IndexFunc(catalog.Templates, func(template api.ScheduleTemplate) bool { return template.Model == "MT-07" })
+	index := slices.IndexFunc(
+		catalog.Templates,
+		func(template api.ScheduleTemplate) bool { return template.Model == "MT-07" },
+	)
 	require.NotEqual(t, -1, index)
 	oilJob := catalog.Templates[index].Jobs[0]
 	assert.Equal(t, "engine_oil", oilJob.Key)

@@ -16,7 +16,14 @@ func (s *Server) CreateShareLink(c *gin.Context, bikeID uuid.UUID) {
 	if !bindJSON(c, &request) {
 		return
 	}
-	link, err := sharing.CreateLink(c.Request.Context(), s.DB, getSession(c).UserID, bikeID, request, s.GetCurrentTime())
+	link, err := sharing.CreateLink(
+		c.Request.Context(),
+		s.DB,
+		getSession(c).UserID,
+		bikeID,
+		request,
+		s.GetCurrentTime(),
+	)
 	respond(c, link, err)
 }
 

@@ -8,7 +8,8 @@ import (
 	"tappet/server/internal/reminder"
 )
 
-const unsubscribePagePolicy = "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
+const unsubscribePagePolicy = "default-src 'none'; style-src 'unsafe-inline'; " +
+	"form-action 'self'; frame-ancestors 'none'"
 
 // GetUnsubscribePage asks for confirmation and changes nothing.
 func (s *Server) GetUnsubscribePage(c *gin.Context, token string) {

@@ -46,7 +46,11 @@ func Upgrade(writer http.ResponseWriter, request *http.Request) (*websocket.Conn
 // Serve signals socket until the device, its session or the Hub ends, and then closes it.
 func (h *Hub) Serve(ctx context.Context, socket *websocket.Conn, authenticate Authenticator) {
 	closeCode := h.sendSignals(ctx, socket, authenticate)
-	_ = socket.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(writeTimeout))
+	_ = socket.WriteControl(
+		websocket.CloseMessage,
+		websocket.FormatCloseMessage(closeCode, ""),
+		time.Now().Add(writeTimeout),
+	)
 	_ = socket.Close()
 }
 

@@ -25,7 +25,7 @@ const (
 	TLSModeNone     TLSMode = "none"
 )
 
-// DefaultTimeout is short enough for a request to report a failed send before the app gives up.
+// DefaultTimeout is short enough for a request to report a failed send before the app's timeout.
 const DefaultTimeout = 10 * time.Second
 
 // SMTPSender is a Sender that opens one connection per message. It is safe for concurrent use.
@@ -87,7 +87,11 @@ func (s SMTPSender) newClient(ctx context.Context) (*gomail.Client, error) {
 		return connection, nil
 	}
 
-	options := []gomail.Option{gomail.WithPort(s.Port), gomail.WithTLSConfig(tlsConfig), gomail.WithDialContextFunc(dial)}
+	options := []gomail.Option{
+		gomail.WithPort(s.Port),
+		gomail.WithTLSConfig(tlsConfig),
+		gomail.WithDialContextFunc(dial),
+	}
 	if s.TLSMode == TLSModeImplicit || s.TLSMode == TLSModeNone {
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	}

@@ -34,7 +34,11 @@ func TestMessageArrivesWithAllOfItsParts(t *testing.T) {
 	unsubscribeURL := "<https://tappet.test/unsubscribe/" + strings.Repeat("a", 100) + ">"
 
 	actual := deliverMessage(t, mail.Message{
-		To: recipient, ReplyTo: "owner@example.com", Subject: "Ölwechsel 🏍", Text: "Grüße\n.\nEnd", HTML: "<p>Grüße</p>",
+		To:      recipient,
+		ReplyTo: "owner@example.com",
+		Subject: "Ölwechsel 🏍",
+		Text:    "Grüße\n.\nEnd",
+		HTML:    "<p>Grüße</p>",
 		Headers: map[string]string{"List-Unsubscribe": unsubscribeURL},
 	})
 
@@ -67,7 +71,11 @@ func TestAnAddressListIsNotSent(t *testing.T) {
 	sender, addressList := startInbox(t).NewSender(), "a@example.com, b@example.com"
 
 	assert.ErrorContains(t, sender.Send(t.Context(), mail.Message{To: addressList}), "message.To")
-	assert.ErrorContains(t, sender.Send(t.Context(), mail.Message{To: recipient, ReplyTo: addressList}), "message.ReplyTo")
+	assert.ErrorContains(
+		t,
+		sender.Send(t.Context(), mail.Message{To: recipient, ReplyTo: addressList}),
+		"message.ReplyTo",
+	)
 }
 
 func TestRefusalIsReportedWithoutTheAddress(t *testing.T) {

@@ -45,7 +45,12 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 			event_count = CASE WHEN counter.expires_at <= @now THEN 1 ELSE counter.event_count + 1 END,
 			expires_at = CASE WHEN counter.expires_at <= @now THEN excluded.expires_at ELSE counter.expires_at END
 		WHERE counter.expires_at <= @now OR counter.event_count < @limit`,
-		map[string]any{"key": l.getKey(rule, subject), "now": now, "expiresAt": now.Add(rule.Window), "limit": rule.Limit},
+		map[string]any{
+			"key":       l.getKey(rule, subject),
+			"now":       now,
+			"expiresAt": now.Add(rule.Window),
+			"limit":     rule.Limit,
+		},
 	)
 	if result.Error != nil {
 		return fmt.Errorf("count %s: %w", rule.Name, result.Error)

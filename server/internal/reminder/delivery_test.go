@@ -148,7 +148,11 @@ func TestPushNamesEachBikeWithJobsFirst(t *testing.T) {
 	daily.runAt(firstMorning)
 
 	require.Len(t, daily.pushes.ListMessages(), 1)
-	assert.Regexp(t, "^Sunday – Brake fluid: 12 days overdue. Daily – No new reading", daily.pushes.ListMessages()[0].Body)
+	assert.Regexp(
+		t,
+		"^Sunday – Brake fluid: 12 days overdue. Daily – No new reading",
+		daily.pushes.ListMessages()[0].Body,
+	)
 }
 
 func TestSignedOutDeviceGetsNoPush(t *testing.T) {

@@ -67,7 +67,11 @@ func buildDigest(reminders []reminder, today time.Time, publicURL string) digest
 		case reminder.jobDue == nil:
 			section.CheckIn = new(describeCheckIn(reminder, today))
 		case len(section.Jobs) < maxRowCount:
-			row := jobRow{Name: reminder.getJobName(), Detail: describeJob(reminder), IsOverdue: reminder.kind == kindOverdue}
+			row := jobRow{
+				Name:      reminder.getJobName(),
+				Detail:    describeJob(reminder),
+				IsOverdue: reminder.kind == kindOverdue,
+			}
 			section.Jobs = append(section.Jobs, row)
 		default:
 			section.HiddenJobCount++

@@ -29,10 +29,14 @@ func TestOneEmailLinksToEachBike(t *testing.T) {
 
 func TestEmailDescribesWhatRemains(t *testing.T) {
 	for expected, job := range map[string]model.MaintenanceJob{
-		"Due in 400 mi or 6 months":      {DistanceInterval: new(4000.0), LastDoneOdometer: new(6400.0), MonthInterval: new(6)},
-		"Due in 1 day":                   {MonthInterval: new(12), LastDoneDate: new(model.Date("2025-06-17"))},
-		"Due now":                        {DistanceInterval: new(4000.0), LastDoneOdometer: new(6000.0)},
-		"1,250 mi overdue":               {DistanceInterval: new(4000.0), LastDoneOdometer: new(4750.0), MonthInterval: new(6)},
+		"Due in 400 mi or 6 months": {
+			DistanceInterval: new(4000.0), LastDoneOdometer: new(6400.0), MonthInterval: new(6),
+		},
+		"Due in 1 day": {MonthInterval: new(12), LastDoneDate: new(model.Date("2025-06-17"))},
+		"Due now":      {DistanceInterval: new(4000.0), LastDoneOdometer: new(6000.0)},
+		"1,250 mi overdue": {
+			DistanceInterval: new(4000.0), LastDoneOdometer: new(4750.0), MonthInterval: new(6),
+		},
 		"5 months overdue":               {MonthInterval: new(12), LastDoneDate: new(model.Date("2025-01-16"))},
 		"Not sure when it was last done": {MonthInterval: new(12), IsLastDoneUnknown: true},
 	} {
@@ -66,7 +70,11 @@ func TestEmailOfHoursOnlyBikeMentionsNoDistance(t *testing.T) {
 
 	rider.runAt(signUpTime.Add(14 * day))
 
-	assert.Contains(t, rider.requireOnlyEmail().Text, "2021 Yamaha MT-07\n\n- Update the engine hours: No new reading in 14 days.")
+	assert.Contains(
+		t,
+		rider.requireOnlyEmail().Text,
+		"2021 Yamaha MT-07\n\n- Update the engine hours: No new reading in 14 days.",
+	)
 }
 
 func TestEmailCountsJobsBeyondTenRows(t *testing.T) {

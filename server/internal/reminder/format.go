@@ -68,8 +68,9 @@ func describeCheckIn(reminder reminder, today time.Time) checkInRow {
 	elapsedTime := formatDays(today.Sub(reminder.startDate).Hours() / 24)
 	if reminder.kind == kindBattery {
 		return checkInRow{
-			Title:  "Check the battery",
-			Detail: "It has been " + elapsedTime + " in storage without a check. Test the voltage and top up the charge if needed.",
+			Title: "Check the battery",
+			Detail: "It has been " + elapsedTime + " in storage without a check. " +
+				"Test the voltage and top up the charge if needed.",
 		}
 	}
 	return checkInRow{

@@ -14,7 +14,8 @@ import (
 
 const selectRidersSQL = `
 	SELECT users.id, users.email, email_verified, time_zone, users.created_at,
-		unsubscribe_token, failure_count, COALESCE(last_email_date, '0001-01-01'), COALESCE(last_push_date, '0001-01-01'),
+		unsubscribe_token, failure_count,
+		COALESCE(last_email_date, '0001-01-01'), COALESCE(last_push_date, '0001-01-01'),
 		prefs.email, prefs.push, soon_distance, soon_distance_unit, soon_days, odo_check_days, battery_check_days
 	FROM users
 	JOIN reminder_schedules AS schedule ON schedule.user_id = users.id
@@ -23,7 +24,8 @@ const selectRidersSQL = `
 
 const selectBikesSQL = `
 	SELECT user_id, id, nickname, make, model, year, unit, display_unit, meter_type, created_at,
-		(SELECT min(started_at) FROM storage_sessions WHERE (user_id, bike_id) = (bikes.user_id, bikes.id) AND ended_at IS NULL),
+		(SELECT min(started_at) FROM storage_sessions
+			WHERE (user_id, bike_id) = (bikes.user_id, bikes.id) AND ended_at IS NULL),
 		(SELECT max(ended_at) FROM storage_sessions WHERE (user_id, bike_id) = (bikes.user_id, bikes.id)),
 		(SELECT max(date) FROM battery_checks WHERE (user_id, bike_id) = (bikes.user_id, bikes.id))
 	FROM bikes WHERE user_id = ANY(@userIDs) AND NOT archived ORDER BY created_at, id`

@@ -118,7 +118,10 @@ func (r testRider) save(entity string, record model.Synced) {
 
 func (r testRider) addReading(odometer float64) {
 	r.t.Helper()
-	r.save("odometerReadings", &model.OdometerReading{Record: r.newRecord(), BikeID: r.bike.ID, Date: r.getToday(), Odometer: &odometer})
+	r.save(
+		"odometerReadings",
+		&model.OdometerReading{Record: r.newRecord(), BikeID: r.bike.ID, Date: r.getToday(), Odometer: &odometer},
+	)
 }
 
 // addJob saves job as an active, recurring job that counts from today and 10,000.
@@ -135,7 +138,9 @@ func (r testRider) addJob(job model.MaintenanceJob) *model.MaintenanceJob {
 // addOverdueJob adds a job that was due on 2026-06-04.
 func (r testRider) addOverdueJob(name string) *model.MaintenanceJob {
 	r.t.Helper()
-	return r.addJob(model.MaintenanceJob{Name: name, MonthInterval: new(24), LastDoneDate: new(model.Date("2024-06-04"))})
+	return r.addJob(
+		model.MaintenanceJob{Name: name, MonthInterval: new(24), LastDoneDate: new(model.Date("2024-06-04"))},
+	)
 }
 
 func (r testRider) logService(job *model.MaintenanceJob, odometer float64) {
@@ -149,7 +154,10 @@ func (r testRider) logService(job *model.MaintenanceJob, odometer float64) {
 func (r testRider) startStorage() *model.StorageSession {
 	r.t.Helper()
 	session := &model.StorageSession{
-		Record: r.newRecord(), BikeID: r.bike.ID, StartedAt: model.NewTimestamp(r.Clock.Now()), ChecklistState: map[string]bool{},
+		Record:         r.newRecord(),
+		BikeID:         r.bike.ID,
+		StartedAt:      model.NewTimestamp(r.Clock.Now()),
+		ChecklistState: map[string]bool{},
 	}
 	r.save("storageSessions", session)
 	return session
@@ -163,7 +171,10 @@ func (r testRider) endStorage(session *model.StorageSession) {
 
 func (r testRider) addBatteryCheck(session *model.StorageSession) {
 	r.t.Helper()
-	r.save("batteryChecks", &model.BatteryCheck{Record: r.newRecord(), BikeID: r.bike.ID, SessionID: session.ID, Date: r.getToday()})
+	r.save(
+		"batteryChecks",
+		&model.BatteryCheck{Record: r.newRecord(), BikeID: r.bike.ID, SessionID: session.ID, Date: r.getToday()},
+	)
 }
 
 func (r testRider) updatePrefs(update func(*model.ReminderPrefs)) {
@@ -181,7 +192,8 @@ func (r testRider) enablePush() {
 }
 
 func setPushToken(client testserver.Client, token string) {
-	client.Send(http.MethodPut, "/me/push-token", api.PushTokenUpdate{Token: &token}).RequireStatus(http.StatusNoContent)
+	client.Send(http.MethodPut, "/me/push-token", api.PushTokenUpdate{Token: &token}).
+		RequireStatus(http.StatusNoContent)
 }
 
 func (r testRider) setTimeZone(name string) {

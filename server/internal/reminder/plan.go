@@ -96,7 +96,12 @@ func listBikeReminders(rider *rider, bike *bike, today time.Time) []reminder {
 		if jobDue.Status == due.StatusOK {
 			continue
 		}
-		jobKey := key{bikeID: bike.id, jobID: jobDue.Job.ID, kind: kind(jobDue.Status), cycle: formatServiceCycle(jobDue.LastDone)}
+		jobKey := key{
+			bikeID: bike.id,
+			jobID:  jobDue.Job.ID,
+			kind:   kind(jobDue.Status),
+			cycle:  formatServiceCycle(jobDue.LastDone),
+		}
 		reminders = append(reminders, reminder{key: jobKey, bike: bike, meters: bikeDue.Meters, jobDue: jobDue})
 	}
 	checkIn := getCheckIn(rider, bike, bikeDue.Meters)

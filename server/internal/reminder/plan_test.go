@@ -130,7 +130,11 @@ func TestBikeWithBothMetersIsRemindedOfHoursAndDistance(t *testing.T) {
 	rider.addJob(model.MaintenanceJob{Name: "Oil", HourInterval: new(15.0), BaselineEngineHours: new(100.0)})
 	rider.addJob(model.MaintenanceJob{Name: "Tires", DistanceInterval: new(3000.0)})
 	rider.save("odometerReadings", &model.OdometerReading{
-		Record: rider.newRecord(), BikeID: rider.bike.ID, Date: rider.getToday(), Odometer: new(13_120.0), EngineHours: new(112.5),
+		Record:      rider.newRecord(),
+		BikeID:      rider.bike.ID,
+		Date:        rider.getToday(),
+		Odometer:    new(13_120.0),
+		EngineHours: new(112.5),
 	})
 
 	rider.runNextMornings(1)

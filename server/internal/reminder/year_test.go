@@ -13,7 +13,9 @@ func TestSimulatedYearSendsExactlyTheExpectedMessages(t *testing.T) {
 	rider := startFixture(t).addRider()
 	rider.enablePush()
 	oil := rider.addJob(model.MaintenanceJob{Name: "Engine oil", DistanceInterval: new(4000.0), MonthInterval: new(6)})
-	fluid := rider.addJob(model.MaintenanceJob{Name: "Brake fluid", MonthInterval: new(24), LastDoneDate: new(model.Date("2025-01-20"))})
+	fluid := rider.addJob(
+		model.MaintenanceJob{Name: "Brake fluid", MonthInterval: new(24), LastDoneDate: new(model.Date("2025-01-20"))},
+	)
 	var session *model.StorageSession
 	actionsByDate := map[model.Date]func(){
 		"2026-06-25": func() { rider.addReading(10_600) },

@@ -13,7 +13,10 @@ import (
 )
 
 func (f fixture) newReading(date string, odometer, odometerOffset float64) testsync.Record {
-	return testsync.NewReading(f.bike).With("date", date).With("odometer", odometer).With("odometerOffset", odometerOffset)
+	return testsync.NewReading(f.bike).
+		With("date", date).
+		With("odometer", odometer).
+		With("odometerOffset", odometerOffset)
 }
 
 func TestHistoryHoldsExactlyTheAllowedFields(t *testing.T) {
@@ -32,8 +35,10 @@ func TestHistoryHoldsExactlyTheAllowedFields(t *testing.T) {
 			"odometer": 9700, "totalDistance": 9700, "engineHours": 101.4, "totalEngineHours": 101.4},
 		"meterReplacements": [],
 		"services": [{"date": "2024-04-30", "odometer": 9700, "totalDistance": 9700, "engineHours": null, "title": "",
-			"jobNames": ["Engine oil"], "shopName": "Northside Moto", "notes": "", "cost": {"amount": "89.50", "currency": "USD"}}],
-		"repairs": [{"kind": "upgrade", "title": "Heated grips", "completedDate": "2024-04-30", "cost": {"amount": "0", "currency": "EUR"}}]
+			"jobNames": ["Engine oil"], "shopName": "Northside Moto", "notes": "",
+			"cost": {"amount": "89.50", "currency": "USD"}}],
+		"repairs": [{"kind": "upgrade", "title": "Heated grips", "completedDate": "2024-04-30",
+			"cost": {"amount": "0", "currency": "EUR"}}]
 	}`, string(actual.Body))
 }
 
@@ -46,7 +51,9 @@ func TestBikeWithoutRecordsHasEmptyLists(t *testing.T) {
 
 	expected := api.PublicHistory{
 		Bike:              api.PublicBike{Make: "Yamaha", Model: "MT-07", Year: 2021, Unit: "mi"},
-		MeterReplacements: []api.PublicMeterReplacement{}, Services: []api.PublicService{}, Repairs: []api.PublicRepair{},
+		MeterReplacements: []api.PublicMeterReplacement{},
+		Services:          []api.PublicService{},
+		Repairs:           []api.PublicRepair{},
 	}
 	assert.Equal(t, expected, f.viewHistoryWithCosts())
 }
@@ -122,9 +129,23 @@ func TestOdometerReplacementIsDisclosedAndAddedToTotals(t *testing.T) {
 
 	require.Len(t, history.MeterReplacements, 1)
 	replacement := history.MeterReplacements[0]
-	assert.Equal(t, "2024-02-01 distance 20000 10", fmt.Sprintf("%v %v %v %v", replacement.Date, replacement.Meter, replacement.FinalValue, replacement.InitialValue))
+	assert.Equal(
+		t,
+		"2024-02-01 distance 20000 10",
+		fmt.Sprintf(
+			"%v %v %v %v",
+			replacement.Date,
+			replacement.Meter,
+			replacement.FinalValue,
+			replacement.InitialValue,
+		),
+	)
 	assert.Equal(t, []*float64{new(510.0), new(20500.0)}, []*float64{history.Bike.Odometer, history.Bike.TotalDistance})
-	assert.Equal(t, []*float64{new(20500.0), new(19000.0)}, []*float64{history.Services[0].TotalDistance, history.Services[1].TotalDistance})
+	assert.Equal(
+		t,
+		[]*float64{new(20500.0), new(19000.0)},
+		[]*float64{history.Services[0].TotalDistance, history.Services[1].TotalDistance},
+	)
 }
 
 func TestDistancesAreInTheDisplayUnit(t *testing.T) {
@@ -147,7 +168,11 @@ func TestBikeWithOnlyAnHourMeterShowsNoDistance(t *testing.T) {
 	history := f.viewHistoryWithCosts()
 
 	assert.Nil(t, history.Bike.Odometer)
-	assert.Equal(t, []*float64{new(2.0), new(100.0)}, []*float64{history.Bike.EngineHours, history.Bike.TotalEngineHours})
+	assert.Equal(
+		t,
+		[]*float64{new(2.0), new(100.0)},
+		[]*float64{history.Bike.EngineHours, history.Bike.TotalEngineHours},
+	)
 	require.Len(t, history.MeterReplacements, 1)
 	assert.Equal(t, api.PublicMeterReplacementMeterHours, history.MeterReplacements[0].Meter)
 }

@@ -20,7 +20,13 @@ import (
 const tokenByteCount = 16
 
 // CreateLink creates the link request.ID for a bike of userID, or returns it if it exists.
-func CreateLink(ctx context.Context, db *gorm.DB, userID, bikeID uuid.UUID, request api.ShareLinkRequest, now time.Time) (model.ShareLink, error) {
+func CreateLink(
+	ctx context.Context,
+	db *gorm.DB,
+	userID, bikeID uuid.UUID,
+	request api.ShareLinkRequest,
+	now time.Time,
+) (model.ShareLink, error) {
 	if request.ID == uuid.Nil {
 		return model.ShareLink{}, apperror.NewInvalidField("id", "id must be a UUID")
 	}

@@ -55,7 +55,10 @@ func TestLinkIDOfAnotherAccountOrBikeIsRefused(t *testing.T) {
 }
 
 func TestLinkNeedsAnID(t *testing.T) {
-	newFixture(t).postLink(map[string]any{"hideCosts": true}).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
+	newFixture(
+		t,
+	).postLink(map[string]any{"hideCosts": true}).
+		RequireError(http.StatusBadRequest, api.ErrorCodeInvalidField)
 }
 
 func TestCostsAreHiddenUnlessTheRequestSaysOtherwise(t *testing.T) {
@@ -91,13 +94,22 @@ func TestSyncDeliversALinkAndItsRevocation(t *testing.T) {
 
 	require.Len(t, created, 1)
 	require.Len(t, revoked, 1)
-	assert.Equal(t, []any{link.Token, true, nil}, []any{created[0]["token"], created[0]["active"], created[0]["revokedAt"]})
+	assert.Equal(
+		t,
+		[]any{link.Token, true, nil},
+		[]any{created[0]["token"], created[0]["active"], created[0]["revokedAt"]},
+	)
 	assert.Equal(t, []any{false, "2026-06-15T12:00:00.000Z"}, []any{revoked[0]["active"], revoked[0]["revokedAt"]})
 }
 
 func TestRevokedUnknownAndDeletedLinksAnswerAlike(t *testing.T) {
 	f, withDeletedBike, withDeletedAccount := newFixture(t), newFixture(t), newFixture(t)
-	tokens := []string{f.revokeLink(f.createLink(true)).Token, withDeletedBike.createLink(true).Token, withDeletedAccount.createLink(true).Token, "%00%ff"}
+	tokens := []string{
+		f.revokeLink(f.createLink(true)).Token,
+		withDeletedBike.createLink(true).Token,
+		withDeletedAccount.createLink(true).Token,
+		"%00%ff",
+	}
 	withDeletedBike.push("deletions", testsync.NewDeletion("bikes", withDeletedBike.bike))
 	withDeletedAccount.owner.Send(http.MethodDelete, "/me", nil)
 

@@ -25,7 +25,12 @@ type fixture struct {
 
 func newFixture(t testing.TB) fixture {
 	server := testserver.Start(t)
-	f := fixture{t: t, server: server, owner: testsync.NewDevice(server.SignUp()), bike: testsync.NewBike().With("displayUnit", "mi")}
+	f := fixture{
+		t:      t,
+		server: server,
+		owner:  testsync.NewDevice(server.SignUp()),
+		bike:   testsync.NewBike().With("displayUnit", "mi"),
+	}
 	f.push("bikes", f.bike)
 	return f
 }

@@ -55,7 +55,9 @@ func (m bikeMeters) toPublicHours(hours *float64) *float64 {
 // listReplacements returns the replacements of both meters, newest first.
 func (m bikeMeters) listReplacements() []api.PublicMeterReplacement {
 	replacements := []api.PublicMeterReplacement{}
-	appendReplacements := func(meter api.PublicMeterReplacementMeter, timeline due.Timeline, toPublic func(*float64) *float64) {
+	appendReplacements := func(
+		meter api.PublicMeterReplacementMeter, timeline due.Timeline, toPublic func(*float64) *float64,
+	) {
 		for _, replacement := range slices.Backward(timeline.Replacements) {
 			if finalValue := toPublic(&replacement.FinalValue); finalValue != nil {
 				replacements = append(replacements, api.PublicMeterReplacement{

@@ -35,5 +35,11 @@ type deletion struct {
 
 func newTombstone(deleted deletion) (change, error) {
 	payload, err := json.Marshal(deleted)
-	return change{ID: deleted.ID, Entity: deleted.Entity, UpdatedAt: deleted.UpdatedAt, IsDeleted: true, Payload: payload}, err
+	return change{
+		ID:        deleted.ID,
+		Entity:    deleted.Entity,
+		UpdatedAt: deleted.UpdatedAt,
+		IsDeleted: true,
+		Payload:   payload,
+	}, err
 }

@@ -16,7 +16,10 @@ const cursorFormat = "%d.%d.%s"
 // RetainedChangeCount bounds sync_commits. A device that is further behind pulls from the start.
 const RetainedChangeCount = 200_000
 
-var errCursorUnknown = apperror.New(api.ErrorCodeCursorUnknown, "since is not in the history of this database; pull from the start")
+var errCursorUnknown = apperror.New(
+	api.ErrorCodeCursorUnknown,
+	"since is not in the history of this database; pull from the start",
+)
 
 // cursor is a device's position, with the account's latest commit at the time of its pull. A
 // database that contains that commit also contains every change that the device has received.

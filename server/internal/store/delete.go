@@ -115,7 +115,12 @@ func (w *accountWriter) deleteRows(target *entity, ids model.UUIDs, now model.Ti
 
 // detachChildren deletes the children that require one of parentIDs, or clears their reference.
 // A cleared child keeps its updatedAt, so that an edit that a device has queued still wins.
-func (w *accountWriter) detachChildren(child *entity, field reference, parentIDs model.UUIDs, now model.Timestamp) error {
+func (w *accountWriter) detachChildren(
+	child *entity,
+	field reference,
+	parentIDs model.UUIDs,
+	now model.Timestamp,
+) error {
 	children := w.db.Table(child.table).Where("user_id = ?", w.userID).Where(field.buildCondition(), parentIDs)
 	if field.isRequired() {
 		var childIDs []uuid.UUID

@@ -26,7 +26,11 @@ func TestADeletionWinsOverALaterEdit(t *testing.T) {
 	rider.deleteRecord("repairItems")
 	expected := rider.Pull()
 
-	requireStatus(t, superseded, rider.PushOne("repairItems", rider.getRecord("repairItems").With("updatedAt", laterTime)))
+	requireStatus(
+		t,
+		superseded,
+		rider.PushOne("repairItems", rider.getRecord("repairItems").With("updatedAt", laterTime)),
+	)
 
 	require.Equal(t, expected, rider.Pull())
 }

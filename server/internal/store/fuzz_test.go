@@ -28,8 +28,9 @@ func FuzzPush(f *testing.F) {
 	}
 	slices.SortFunc(targets, func(a, b [2]string) int { return slices.Compare(a[:], b[:]) })
 	for index, value := range []string{
-		`null`, `""`, `"\ud800"`, `"\\\u0000"`, "\"\xff\"", `1e-320`, `-0`, `1e400`, `3000000000`, `[null]`, `{"":null}`, `"007.10"`,
-		`"9999-12-31T23:59:59.999-23:59"`, `"urn:uuid:00000000-0000-0000-0000-000000000000"`, `{"changes":{"deletions":[{}]}}`,
+		`null`, `""`, `"\ud800"`, `"\\\u0000"`, "\"\xff\"", `1e-320`, `-0`, `1e400`, `3000000000`,
+		`[null]`, `{"":null}`, `"007.10"`, `"9999-12-31T23:59:59.999-23:59"`,
+		`"urn:uuid:00000000-0000-0000-0000-000000000000"`, `{"changes":{"deletions":[{}]}}`,
 	} {
 		f.Add(uint(index*11), []byte(value))
 	}

@@ -42,7 +42,9 @@ func TestAnotherAccountChangesNoRecord(t *testing.T) {
 	owner, other := startTwoAccounts(t)
 
 	for entity := range owner.garage {
-		edit := other.getRecord(entity).With("id", owner.getRecord(entity).GetID()).With("updatedAt", "2026-06-15T12:01:00.000Z")
+		edit := other.getRecord(entity).
+			With("id", owner.getRecord(entity).GetID()).
+			With("updatedAt", "2026-06-15T12:01:00.000Z")
 		requireStatus(t, rejected, other.PushOne(entity, edit))
 	}
 
@@ -96,5 +98,9 @@ func TestAnotherAccountsDeletedBikeLooksLikeAnUnknownOne(t *testing.T) {
 func TestAnAccountHasOnePreferencesRecord(t *testing.T) {
 	rider, _ := startTwoAccounts(t)
 
-	requireStatus(t, rejected, rider.PushOne("reminderPrefs", rider.getRecord("reminderPrefs").With("id", uuid.NewString())))
+	requireStatus(
+		t,
+		rejected,
+		rider.PushOne("reminderPrefs", rider.getRecord("reminderPrefs").With("id", uuid.NewString())),
+	)
 }

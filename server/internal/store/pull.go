@@ -96,7 +96,13 @@ func (p Page) WriteJSON(output io.Writer, now time.Time) error {
 		_ = writer.WriteByte(']')
 	}
 	hasMore := p.cursor.changeNumber < p.cursor.commitNumber
-	_, _ = fmt.Fprintf(writer, `},"cursor":%q,"hasMore":%t,"serverTime":%q}`, p.cursor, hasMore, model.NewTimestamp(now))
+	_, _ = fmt.Fprintf(
+		writer,
+		`},"cursor":%q,"hasMore":%t,"serverTime":%q}`,
+		p.cursor,
+		hasMore,
+		model.NewTimestamp(now),
+	)
 	return writer.Flush()
 }
 

@@ -44,7 +44,11 @@ func TestLargeRecordsMakeAShorterPage(t *testing.T) {
 	first := rider.PullPage()
 
 	require.True(t, first.HasMore)
-	require.Equal(t, testsync.GetIDs(logs...), testsync.GetIDs(slices.Concat(first.Changes["serviceLogs"], rider.Pull()["serviceLogs"])...))
+	require.Equal(
+		t,
+		testsync.GetIDs(logs...),
+		testsync.GetIDs(slices.Concat(first.Changes["serviceLogs"], rider.Pull()["serviceLogs"])...),
+	)
 }
 
 func TestAMalformedCursorIsUnknown(t *testing.T) {

@@ -82,7 +82,9 @@ func (w *accountWriter) applyItems(items []*pushItem, now model.Timestamp) error
 		}
 	}
 	for _, target := range slices.Backward(entities) {
-		deletions := filterItems(items, func(item *pushItem) bool { return item.entity == target && item.record == nil })
+		deletions := filterItems(items, func(item *pushItem) bool {
+			return item.entity == target && item.record == nil
+		})
 		if err := w.applyDeletions(target, deletions, now); err != nil {
 			return err
 		}

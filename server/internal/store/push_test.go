@@ -41,7 +41,8 @@ func TestTablesHoldWhatWasPushed(t *testing.T) {
 
 func TestPreferencesRoundTrip(t *testing.T) {
 	rider := startAccount(t)
-	expected := rider.pullFromStart()["reminderPrefs"][0].With("email", false).With("updatedAt", "2026-06-15T12:00:01.000Z")
+	expected := rider.pullFromStart()["reminderPrefs"][0].With("email", false).
+		With("updatedAt", "2026-06-15T12:00:01.000Z")
 
 	requireStatus(t, applied, rider.PushOne("reminderPrefs", expected))
 
@@ -60,7 +61,12 @@ func TestTextStaysText(t *testing.T) {
 func TestTimestampsAreDeliveredAsUTCWithThreeDecimals(t *testing.T) {
 	rider := startAccount(t)
 
-	rider.PushOne("shops", testsync.NewShop().With("createdAt", "2024-05-01T12:00:00+02:00").With("updatedAt", "2024-05-01T10:00:00.1239Z"))
+	rider.PushOne(
+		"shops",
+		testsync.NewShop().
+			With("createdAt", "2024-05-01T12:00:00+02:00").
+			With("updatedAt", "2024-05-01T10:00:00.1239Z"),
+	)
 
 	page := rider.PullPage()
 	actual := []any{page.Changes["shops"][0]["createdAt"], page.Changes["shops"][0]["updatedAt"], page.ServerTime}

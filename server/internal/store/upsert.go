@@ -98,7 +98,11 @@ func (w *accountWriter) resolveReferences(item *pushItem) *apperror.Error {
 	for _, field := range item.entity.references {
 		for _, id := range field.getIDs(item.record) {
 			if _, exists := w.latest[id]; !exists || w.isIDTaken(id, field.parent) {
-				return &apperror.Error{Code: api.ErrorCodeParentMissing, Field: field.name, Message: field.name + " references an unknown record"}
+				return &apperror.Error{
+					Code:    api.ErrorCodeParentMissing,
+					Field:   field.name,
+					Message: field.name + " references an unknown record",
+				}
 			}
 		}
 		field.removeIDs(item.record, w.isDeleted)

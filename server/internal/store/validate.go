@@ -72,7 +72,10 @@ func validateRecord(record model.Synced, now time.Time) *apperror.Error {
 		return checkNotFuture("date", &typed.Date, latestToday)
 	case *model.MaintenanceJob:
 		if typed.DistanceInterval == nil && typed.MonthInterval == nil && typed.HourInterval == nil {
-			return apperror.NewInvalidField("distanceInterval", "distanceInterval, monthInterval or hourInterval is required")
+			return apperror.NewInvalidField(
+				"distanceInterval",
+				"distanceInterval, monthInterval or hourInterval is required",
+			)
 		}
 		return checkNotFuture("lastDoneDate", typed.LastDoneDate, latestToday)
 	case *model.ServiceLog:

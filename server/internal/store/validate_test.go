@@ -43,7 +43,10 @@ func TestAValuePastItsLimitNamesTheFieldAndTheLimit(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.entity+"."+testCase.field, func(t *testing.T) {
-			result := rider.PushOne(testCase.entity, rider.getRecord(testCase.entity).With(testCase.field, testCase.value))
+			result := rider.PushOne(
+				testCase.entity,
+				rider.getRecord(testCase.entity).With(testCase.field, testCase.value),
+			)
 
 			actual := requireRejection(t, api.ErrorCodeInvalidField, result)
 			require.Equal(t, []any{&testCase.field, &testCase.expectedLimit}, []any{actual.Field, actual.Limit})
@@ -53,7 +56,10 @@ func TestAValuePastItsLimitNamesTheFieldAndTheLimit(t *testing.T) {
 
 func TestAValueAtItsLimitIsApplied(t *testing.T) {
 	rider := startAccount(t)
-	bike := testsync.NewBike().With("make", strings.Repeat("🏍", 200)).With("year", 2027).With("updatedAt", "2026-06-15T12:05:00.000Z")
+	bike := testsync.NewBike().
+		With("make", strings.Repeat("🏍", 200)).
+		With("year", 2027).
+		With("updatedAt", "2026-06-15T12:05:00.000Z")
 
 	results := rider.Push(changes{
 		"bikes":       {bike},
@@ -101,7 +107,10 @@ func TestAMalformedValueNamesItsField(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(fmt.Sprintf("%s.%s=%v", testCase.entity, testCase.field, testCase.value), func(t *testing.T) {
-			result := rider.PushOne(testCase.entity, rider.getRecord(testCase.entity).With(testCase.field, testCase.value))
+			result := rider.PushOne(
+				testCase.entity,
+				rider.getRecord(testCase.entity).With(testCase.field, testCase.value),
+			)
 
 			require.Equal(t, &testCase.field, requireRejection(t, api.ErrorCodeInvalidField, result).Field)
 		})
@@ -115,7 +124,11 @@ func TestEveryPropertyIsRequired(t *testing.T) {
 			incomplete := rider.getRecord(entity).With(field, nil)
 			delete(incomplete, field)
 
-			require.Equal(t, &field, requireRejection(t, api.ErrorCodeInvalidField, rider.PushOne(entity, incomplete)).Field)
+			require.Equal(
+				t,
+				&field,
+				requireRejection(t, api.ErrorCodeInvalidField, rider.PushOne(entity, incomplete)).Field,
+			)
 		}
 	}
 }
@@ -165,7 +178,9 @@ func TestAMalformedEnvelopeIsABadRequest(t *testing.T) {
 func TestAPushOfMoreThan1000ChangesIsRefused(t *testing.T) {
 	rider := startAccount(t)
 
-	response := rider.SendPush(changes{"serviceLogs": createLogs(rider.getRecord("bikes"), 1000), "shops": {testsync.NewShop()}})
+	response := rider.SendPush(
+		changes{"serviceLogs": createLogs(rider.getRecord("bikes"), 1000), "shops": {testsync.NewShop()}},
+	)
 
 	require.Equal(t, 1000, *response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeTooManyChanges).Limit)
 }
@@ -192,5 +207,12 @@ func TestEachDeletedRecordMakesRoomForOne(t *testing.T) {
 }
 
 func fillAccount(t *testing.T, rider account) {
-	require.NoError(t, rider.server.DB.Exec("UPDATE users SET record_count = ? WHERE id = ?", store.MaxRecordCount, rider.User.ID).Error)
+	require.NoError(
+		t,
+		rider.server.DB.Exec(
+			"UPDATE users SET record_count = ? WHERE id = ?",
+			store.MaxRecordCount,
+			rider.User.ID,
+		).Error,
+	)
 }

@@ -99,7 +99,12 @@ func (c Client) exchange(method, path string, body any) (Response, error) {
 			return Response{}, err
 		}
 	}
-	request, err := http.NewRequestWithContext(c.server.t.Context(), method, c.server.URL+path, bytes.NewReader(content))
+	request, err := http.NewRequestWithContext(
+		c.server.t.Context(),
+		method,
+		c.server.URL+path,
+		bytes.NewReader(content),
+	)
 	if err != nil {
 		return Response{}, err
 	}

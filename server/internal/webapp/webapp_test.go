@@ -29,7 +29,8 @@ func startBrowser(t *testing.T) testserver.Client {
 		"web" + scriptPath + ".br":  {Data: []byte("brotli")},
 		"web" + scriptPath + ".gz":  {Data: []byte("gzip")},
 	}))
-	browser := testserver.Start(t, func(setup *testserver.Setup) { setup.Config.WebDirectory = directory + "/web" }).NewStranger()
+	browser := testserver.Start(t, func(setup *testserver.Setup) { setup.Config.WebDirectory = directory + "/web" }).
+		NewStranger()
 	browser.Header = http.Header{"Accept-Encoding": {"identity"}}
 	return browser
 }
@@ -37,7 +38,9 @@ func startBrowser(t *testing.T) testserver.Client {
 func TestAppURLsGetTheIndexPage(t *testing.T) {
 	browser := startBrowser(t)
 
-	for _, path := range []string{"/", "/index.html", "/garage/6f1c/history?search=oil", "/shops/", "/settings", "/history/abc", "/appointments"} {
+	for _, path := range []string{
+		"/", "/index.html", "/garage/6f1c/history?search=oil", "/shops/", "/settings", "/history/abc", "/appointments",
+	} {
 		response := browser.Get(path).RequireStatus(http.StatusOK)
 		assert.Equal(t, "index", string(response.Body), path)
 		assert.Equal(t, "text/html; charset=utf-8", response.Header.Get("Content-Type"), path)
@@ -54,7 +57,9 @@ func TestNavigationToAURLWithADotGetsTheIndexPage(t *testing.T) {
 func TestMissingFilesAreNotFound(t *testing.T) {
 	browser := startBrowser(t)
 
-	for _, path := range []string{"/_expo/static/js/web/old-1a2b.js", "/assets/missing", "/robots.txt", "/../outside.txt", "/%2e%2e/outside.txt"} {
+	for _, path := range []string{
+		"/_expo/static/js/web/old-1a2b.js", "/assets/missing", "/robots.txt", "/../outside.txt", "/%2e%2e/outside.txt",
+	} {
 		response := browser.Get(path)
 		response.RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 		assert.NotContains(t, response.Header.Get("Cache-Control"), "immutable", path)
@@ -98,7 +103,12 @@ func TestBestAcceptedPrecompressedFileIsServed(t *testing.T) {
 	} {
 		browser.Header.Set("Accept-Encoding", acceptEncoding)
 		response := browser.Get(scriptPath)
-		assert.Equal(t, expected, [2]string{response.Header.Get("Content-Encoding"), string(response.Body)}, acceptEncoding)
+		assert.Equal(
+			t,
+			expected,
+			[2]string{response.Header.Get("Content-Encoding"), string(response.Body)},
+			acceptEncoding,
+		)
 		assert.Contains(t, response.Header.Get("Content-Type"), "javascript")
 		assert.Equal(t, "Accept-Encoding", response.Header.Get("Vary"))
 	}

@@ -44,7 +44,12 @@ func run() (err error) {
 	if err != nil {
 		return err
 	}
-	flag.BoolVar(&options.IsEphemeral, "ephemeral", false, "use a temporary database, without demo data or scheduled jobs")
+	flag.BoolVar(
+		&options.IsEphemeral,
+		"ephemeral",
+		false,
+		"use a temporary database, without demo data or scheduled jobs",
+	)
 	flag.Parse()
 
 	target, err := devdb.Parse(options.DatabaseURL)
