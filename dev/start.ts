@@ -21,8 +21,7 @@ async function startDevelopment(): Promise<void> {
   const metro = spawn(process.execPath, [expoCli, 'start', '--port', String(METRO_PORT)], {
     cwd: __dirname,
     stdio: 'inherit',
-    // Metro cannot serve a lazy chunk whose source lies outside this directory.
-    env: { ...process.env, EXPO_NO_METRO_LAZY: '1', DEV_API_URL: server.apiUrl },
+    env: { ...process.env, DEV_API_URL: server.apiUrl },
   });
   metro.on('exit', () => void server.stop());
   void server.exit.then(() => metro.kill());
