@@ -4,7 +4,7 @@ import type { CalendarDate } from './dates';
 import type { BikeMeters } from './odometer';
 
 /** The properties that the rider enters in the job editor. */
-export type JobEdits = Pick<
+export type EditableJobFields = Pick<
   MaintenanceJob,
   | 'name'
   | 'note'
@@ -22,7 +22,7 @@ export type JobEdits = Pick<
 /** Returns a job whose baseline is `today` and the current values of `meters`. */
 export function createCustomJob(
   identity: Pick<MaintenanceJob, 'id' | 'bikeId'>,
-  edits: JobEdits,
+  edits: EditableJobFields,
   meters: BikeMeters,
   today: CalendarDate,
 ): Draft<MaintenanceJob> {

@@ -23,6 +23,11 @@ export interface LastDone extends Record<Meter, MeterPoint | null> {
   isLogged: boolean;
 }
 
+/** A date and what the dash showed, or will show, on it. */
+export interface ServicePoint extends Record<Meter, number | null> {
+  date: CalendarDate | null;
+}
+
 export type JobLog = MeterRecord & Pick<ServiceLog, 'jobIds'>;
 
 function toMeterPoint(
@@ -48,6 +53,10 @@ function getTypedLastDone(job: MaintenanceJob, meters: BikeMeters): LastDone {
     hours: toMeterPoint(meters, 'hours', job.lastDoneEngineHours, position),
     isLogged: false,
   };
+}
+
+export function toServicePoint({ date, distance, hours }: LastDone): ServicePoint {
+  return { date, distance: distance?.dashValue ?? null, hours: hours?.dashValue ?? null };
 }
 
 /** Pairs each of `jobs` with its last-done point, in one pass over `logs`. */

@@ -3,23 +3,15 @@ import type { TFunction } from 'i18next';
 import { type CalendarDate, countDaysBetween } from '@/domain/dates';
 import { findCountdownLimit, type JobDue, listLimits } from '@/domain/due';
 import type { DueLimit } from '@/domain/dueLimits';
+import type { ServicePoint } from '@/domain/lastDone';
 import { getTrackedMeters, type Meter, METER_FIELDS } from '@/domain/odometer';
+import type { Intervals } from '@/domain/schedule/types';
 import { toDisplayDistance } from '@/domain/units';
-import type { Bike, MaintenanceJob } from '@/types/records';
+import type { Bike } from '@/types/records';
 
 import type { DateStyle, Formatters } from './formatters';
 
 export type JobTextBike = Pick<Bike, 'unit' | 'displayUnit' | 'meterType'>;
-
-export type JobIntervals = Pick<
-  MaintenanceJob,
-  'distanceInterval' | 'hourInterval' | 'monthInterval'
->;
-
-/** A date and what the dash showed, or will show, on it. */
-export interface ServicePoint extends Record<Meter, number | null> {
-  date: CalendarDate | null;
-}
 
 export interface JobText {
   /** "9,600 mi" or "12.5 h" */
@@ -37,7 +29,7 @@ export interface JobText {
   /** The nearer limit alone, as a sentence: "Due in 420 mi" or "12 days overdue". */
   formatStatus(due: JobDue): string;
   /** "Every 6,000 mi or 12 months" or "Once, after 600 mi" */
-  formatIntervals(job: JobIntervals & { isRecurring: boolean }): string;
+  formatIntervals(job: Intervals & { isRecurring: boolean }): string;
   /** "4,000 mi · Jul 12, 2026", or '' for an empty point. */
   formatPoint(point: ServicePoint): string;
   /** "Next at 15,700 mi or Jun 2028", or '' for a job without limits. */
@@ -108,7 +100,7 @@ export function createJobText(
     return limit ? t('jobs.dueIn', { amount: formatAmount(limit) }) : formatRemainder(due);
   }
 
-  function formatIntervals(job: JobIntervals & { isRecurring: boolean }): string {
+  function formatIntervals(job: Intervals & { isRecurring: boolean }): string {
     const amounts = meters.flatMap((meter) => {
       const interval = job[METER_FIELDS[meter].interval];
       return interval === null ? [] : [formatMeterValue(meter, interval)];

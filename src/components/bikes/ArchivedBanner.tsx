@@ -2,22 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { getBikeName } from '@/domain/bikes';
-import { useToast } from '@/hooks/common/useToast';
-import { useSaveChanges } from '@/hooks/data/useSaveChanges';
+import { useArchiveBike } from '@/hooks/bikes/useArchiveBike';
 import type { Bike } from '@/types/records';
 
 export function ArchivedBanner({ bike }: { bike: Bike }): ReactElement {
   const { t } = useTranslation();
-  const saveChanges = useSaveChanges();
-  const { showSuccess } = useToast();
-
-  async function restoreBike(): Promise<void> {
-    if (await saveChanges([{ entity: 'bikes', record: { ...bike, archived: false } }])) {
-      showSuccess(t('garage.bike.restored', { name: getBikeName(bike) }));
-    }
-  }
-
+  const restoreBike = useArchiveBike(bike);
   return (
     <Banner
       icon="inventory-2"

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldLayout } from '@/components/form/FieldLayout';
-import { NumberField } from '@/components/form/NumberField';
 import { SegmentedField } from '@/components/form/SegmentedField';
-import { TextField } from '@/components/form/TextField';
+import { TextField, type TextFieldProps } from '@/components/form/TextField';
+import { MeterField } from '@/components/odometer/MeterField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Meter } from '@/domain/odometer';
 import { useToday } from '@/hooks/common/useToday';
+import { useUnitOptions } from '@/hooks/common/useUnitOptions';
 import { useFormField } from '@/hooks/forms/useFormField';
 import type { Bike, DistanceUnit } from '@/types/records';
 
 // The fields that Add Bike and Edit Bike share.
 
-const UNITS = ['mi', 'km'] as const;
 const METER_TYPES = ['distance', 'hours', 'both'] as const;
 
 export function NicknameField(): ReactElement {
@@ -40,7 +40,7 @@ export function PurchaseDateField(): ReactElement {
 
 export function UnitField(): ReactElement {
   const { t } = useTranslation();
-  const options = UNITS.map((value) => ({ value, label: t(`common.unitName.${value}`) }));
+  const options = useUnitOptions();
   return <SegmentedField name="displayUnit" label={t('bikes.unit')} options={options} />;
 }
 
@@ -57,21 +57,7 @@ export function MeterTypeField({ value }: { value: Bike['meterType'] }): ReactEl
   );
 }
 
-export function FirstReadingField({ meter }: { meter: Meter }): ReactElement {
-  const { t } = useTranslation();
-  const { value: unit } = useFormField<DistanceUnit>('displayUnit');
-  return meter === 'distance' ? (
-    <NumberField
-      name="odometer"
-      label={t('bikes.odometer')}
-      unit={t(`common.unitSymbol.${unit}`)}
-    />
-  ) : (
-    <NumberField
-      name="engineHours"
-      label={t('bikes.engineHours')}
-      unit={t('common.unitSymbol.hours')}
-      hasDecimals
-    />
-  );
+export function FirstReadingField(props: { meter: Meter } & Partial<TextFieldProps>): ReactElement {
+  const { value: displayUnit } = useFormField<DistanceUnit>('displayUnit');
+  return <MeterField {...props} bike={{ displayUnit }} />;
 }

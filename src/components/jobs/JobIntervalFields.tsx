@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/form/FieldLayout';
 import { NumberField } from '@/components/form/NumberField';
+import { MeterField } from '@/components/odometer/MeterField';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { tracksDistance, tracksHours } from '@/domain/bikes';
+import { getTrackedMeters, METER_FIELDS } from '@/domain/odometer';
 import type { JobTextBike } from '@/i18n/jobText';
 
 /** The fields of useJobIntervalFields. */
@@ -14,21 +15,15 @@ export function JobIntervalFields({ bike }: { bike: JobTextBike }): ReactElement
   return (
     <Column gap="sm">
       <FieldRow>
-        {tracksDistance(bike) && (
-          <NumberField
-            name="distanceInterval"
-            label={t('jobs.intervals.distance')}
-            unit={t(`common.unitSymbol.${bike.displayUnit}`)}
+        {getTrackedMeters(bike).map((meter) => (
+          <MeterField
+            key={meter}
+            bike={bike}
+            meter={meter}
+            name={METER_FIELDS[meter].interval}
+            label={t(`jobs.intervals.${meter}`)}
           />
-        )}
-        {tracksHours(bike) && (
-          <NumberField
-            name="hourInterval"
-            label={t('jobs.intervals.hours')}
-            unit={t('common.unitSymbol.hours')}
-            hasDecimals
-          />
-        )}
+        ))}
         <NumberField
           name="monthInterval"
           label={t('jobs.intervals.months')}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldLayout';
-import { NumberField } from '@/components/form/NumberField';
 import { SegmentedField } from '@/components/form/SegmentedField';
+import { MeterField } from '@/components/odometer/MeterField';
 import { Column } from '@/components/Stack';
-import { tracksDistance, tracksHours } from '@/domain/bikes';
+import { getTrackedMeters, METER_FIELDS } from '@/domain/odometer';
 import { useToday } from '@/hooks/common/useToday';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { LAST_DONE_MODES, type LastDoneMode } from '@/hooks/jobs/useLastDoneFields';
@@ -36,21 +36,15 @@ export function LastDoneFields({ bike }: { bike: JobTextBike }): ReactElement {
             maxDate={today}
             isOptional
           />
-          {tracksDistance(bike) && (
-            <NumberField
-              name="lastDoneOdometer"
-              label={t('jobs.lastDone.distance')}
-              unit={t(`common.unitSymbol.${bike.displayUnit}`)}
+          {getTrackedMeters(bike).map((meter) => (
+            <MeterField
+              key={meter}
+              bike={bike}
+              meter={meter}
+              name={METER_FIELDS[meter].lastDone}
+              label={t(`jobs.lastDone.${meter}`)}
             />
-          )}
-          {tracksHours(bike) && (
-            <NumberField
-              name="lastDoneEngineHours"
-              label={t('jobs.lastDone.hours')}
-              unit={t('common.unitSymbol.hours')}
-              hasDecimals
-            />
-          )}
+          ))}
         </FieldRow>
       )}
     </Column>

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import type { JobDue } from '@/domain/due';
+import { toServicePoint } from '@/domain/lastDone';
 import type { JobText } from '@/i18n/jobText';
 
 interface LastDoneSectionProps {
@@ -17,11 +18,7 @@ interface LastDoneSectionProps {
 export function LastDoneSection({ due, jobText, onEdit }: LastDoneSectionProps): ReactElement {
   const { t } = useTranslation();
   const { job, lastDone } = due;
-  const lastDonePoint = jobText.formatPoint({
-    date: lastDone.date,
-    distance: lastDone.distance?.dashValue ?? null,
-    hours: lastDone.hours?.dashValue ?? null,
-  });
+  const lastDonePoint = jobText.formatPoint(toServicePoint(lastDone));
   const baselinePoint = jobText.formatPoint({
     date: job.baselineDate,
     distance: job.baselineOdometer,

@@ -7,7 +7,7 @@ import { type Meter, METER_FIELDS } from '@/domain/odometer';
 import type { Bike } from '@/types/records';
 
 interface MeterFieldProps extends Partial<TextFieldProps> {
-  bike: Bike;
+  bike: Pick<Bike, 'displayUnit'>;
   meter: Meter;
 }
 

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { LIMITS } from '@/domain/limits';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useUnitOptions } from '@/hooks/common/useUnitOptions';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import { useForm } from '@/hooks/forms/useForm';
 import type { ReminderSettings } from '@/hooks/reminders/useReminderSettings';
@@ -16,11 +17,11 @@ import type { ReminderSettings } from '@/hooks/reminders/useReminderSettings';
 import { PresetChips } from './PresetChips';
 
 const PRESET_DISTANCES = { mi: [250, 500, 1000], km: [400, 800, 1500] };
-const UNITS = ['mi', 'km'] as const;
 
 function SoonDistanceSheet(props: { settings: ReminderSettings; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatDistanceInUnit } = useFormatters();
+  const unitOptions = useUnitOptions();
   const { preferences, updatePreferences } = props.settings;
   const distanceSchema = useFieldSchemas().createNumber({ min: 1, max: LIMITS.distanceInterval });
   const form = useForm({
@@ -43,11 +44,7 @@ function SoonDistanceSheet(props: { settings: ReminderSettings; onClose(): void 
       title={t('reminders.soonDistance.title')}
       onClose={props.onClose}
     >
-      <SegmentedField
-        name="unit"
-        label={t('reminders.soonDistance.unit')}
-        options={UNITS.map((value) => ({ value, label: t(`common.unitName.${value}`) }))}
-      />
+      <SegmentedField name="unit" label={t('reminders.soonDistance.unit')} options={unitOptions} />
       <NumberField
         name="distance"
         label={t('reminders.soonDistance.field')}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { JobIcon } from '@/components/jobs/JobIcon';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
+import type { ServicePoint } from '@/domain/lastDone';
 import type { JobDraft } from '@/domain/schedule/types';
-import type { JobText, ServicePoint } from '@/i18n/jobText';
+import type { JobText } from '@/i18n/jobText';
 
 interface ScheduleJobRowProps {
   job: Omit<JobDraft, 'id'>;
@@ -25,6 +26,7 @@ export function ScheduleJobRow({
   const { t } = useTranslation();
   const prompt = t(job.isLastDoneUnknown ? 'schedule.lastDone.unknown' : 'schedule.lastDone.add');
   const lastDoneText = jobText.formatLastDone(lastDone) || (job.isRecurring ? prompt : '');
+  const stateText = job.active ? lastDoneText : t('schedule.turnedOff');
   return (
     <SwitchRow
       leading={<JobIcon job={job} tone={job.active ? 'primary' : 'neutral'} />}
@@ -35,9 +37,9 @@ export function ScheduleJobRow({
       onChange={onSwitch}
       onPress={onPress}
     >
-      {lastDoneText !== '' && (
+      {stateText !== '' && (
         <Text variant="detailStrong" tone={job.active ? 'primary' : 'neutral'}>
-          {job.active ? lastDoneText : t('schedule.switchedOff')}
+          {stateText}
         </Text>
       )}
     </SwitchRow>

@@ -11,6 +11,7 @@ import { IconTile } from '@/components/IconTile';
 import { Footer, ScrollContent } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { usePreferences } from '@/hooks/data/usePreferences';
 import type { StorageSessions } from '@/hooks/storage/useStorageSessions';
 import type { Bike } from '@/types/records';
@@ -39,11 +40,11 @@ export function OnRoadView({
   const navigation = useNavigation();
   const { batteryCheckDays } = usePreferences();
 
-  async function startStorage(): Promise<void> {
+  const [startStorage] = useSingleRun(async () => {
     if (await sessions.startStorage()) {
       navigation.navigate('StorageChecklist', { bikeId: bike.id, kind: 'storage' });
     }
-  }
+  });
 
   return (
     <>

@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { getBikeName } from '@/domain/bikes';
 import { useChoice } from '@/hooks/common/useChoice';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useApiClient } from '@/hooks/data/useApiClient';
 import { useBikeRecords } from '@/hooks/data/useBikeRecords';
 import { useCacheServerRecords } from '@/hooks/data/useCacheServerRecords';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
-import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { getFailureText } from '@/i18n/failures';
 import { revokeShareLink } from '@/services/api/shareLinks';
 import type { Bike } from '@/types/records';
 
 type ArchiveAnswer = 'keepLinks' | 'revokeLinks';
 
-/** Returns the action that archives or unarchives `bike`. */
-export function useArchiveBike(bike: Bike, onDone: () => void): () => void {
+/** Returns the action that archives or restores `bike`. */
+export function useArchiveBike(bike: Bike, onDone?: () => void): () => void {
   const { t } = useTranslation();
   const { showSuccess, showError } = useToast();
   const activeLinks = useBikeRecords('shareLinks', bike.id).filter((link) => link.active);
@@ -60,7 +60,7 @@ export function useArchiveBike(bike: Bike, onDone: () => void): () => void {
     if (answer === null || (answer === 'revokeLinks' && !(await revokeLinks()))) return;
     if (!(await saveChanges([{ entity: 'bikes', record: { ...bike, archived } }]))) return;
     showSuccess(t(archived ? 'bikes.archive.done' : 'bikes.unarchive.done', { name }));
-    onDone();
+    onDone?.();
   });
   return toggleArchived;
 }

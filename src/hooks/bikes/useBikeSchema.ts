@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { mixed, object, type ObjectSchema, string } from 'yup';
+import { object, type ObjectSchema, string } from 'yup';
 
 import { toLocalDate } from '@/domain/dates';
 import { LIMITS } from '@/domain/limits';
 import type { Meter } from '@/domain/odometer';
 import type { MeterValues } from '@/domain/readings/meterValues';
 import { useToday } from '@/hooks/common/useToday';
+import { hiddenFieldSchema } from '@/hooks/forms/hiddenFieldSchema';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import type { Bike } from '@/types/records';
 
@@ -36,10 +37,7 @@ export function useBikeSchema(
     return fields[name].when(['make', 'model', 'meterType'], ([make, model, meterType], schema) =>
       listAskedMeters({ make, model, meterType }).includes(meter)
         ? schema.required(t(`bikes.${name}Required`))
-        : mixed()
-            .nullable()
-            .default(null)
-            .transform(() => null),
+        : hiddenFieldSchema,
     );
   }
 

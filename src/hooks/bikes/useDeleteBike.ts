@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { getBikeName } from '@/domain/bikes';
 import { useConfirm } from '@/hooks/common/useConfirm';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useBikeRecords } from '@/hooks/data/useBikeRecords';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import type { Bike } from '@/types/records';
 
 /** `leaveScreens` runs before the deletion, so that no screen shows the bike as missing. */
-export function useDeleteBike(bike: Bike, leaveScreens: () => void): () => Promise<void> {
+export function useDeleteBike(bike: Bike, leaveScreens: () => void): () => void {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const confirm = useConfirm();
@@ -30,7 +31,7 @@ export function useDeleteBike(bike: Bike, leaveScreens: () => void): () => Promi
     return [t('bikes.delete.message'), list, ...hints].join('\n\n');
   }
 
-  return async () => {
+  const [deleteBike] = useSingleRun(async () => {
     const name = getBikeName(bike);
     const isConfirmed = await confirm({
       title: t('bikes.delete.title', { name }),
@@ -43,5 +44,6 @@ export function useDeleteBike(bike: Bike, leaveScreens: () => void): () => Promi
     if (await saveChanges([{ entity: 'bikes', deletedId: bike.id }])) {
       showSuccess(t('bikes.delete.done', { name }));
     }
-  };
+  });
+  return deleteBike;
 }

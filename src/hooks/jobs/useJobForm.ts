@@ -3,7 +3,7 @@ import { boolean, object } from 'yup';
 
 import { useServices } from '@/context/ServicesContext';
 import type { BikeStatus } from '@/domain/bikeStatus';
-import { createCustomJob, type JobEdits } from '@/domain/customJob';
+import { createCustomJob, type EditableJobFields } from '@/domain/customJob';
 import { useToday } from '@/hooks/common/useToday';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
@@ -49,7 +49,7 @@ export function useJobForm(
       .concat(intervals.schema)
       .concat(lastDone.schema),
     async onSubmit({ name, note, isRecurring, active, ...output }) {
-      const edits: JobEdits = {
+      const edits: EditableJobFields = {
         name,
         note,
         isRecurring,

@@ -3,19 +3,20 @@ import { object, type ObjectSchema } from 'yup';
 
 import { tracksDistance, tracksHours } from '@/domain/bikes';
 import { LIMITS } from '@/domain/limits';
+import type { Intervals } from '@/domain/schedule/types';
 import { toDisplayDistance, toStoredDistance } from '@/domain/units';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
-import type { JobIntervals, JobTextBike } from '@/i18n/jobText';
+import type { JobTextBike } from '@/i18n/jobText';
 
-export type JobIntervalValues = Record<keyof JobIntervals, string>;
+export type JobIntervalValues = Record<keyof Intervals, string>;
 
 export interface JobIntervalFieldGroup {
   initialValues: JobIntervalValues;
   /** Join it to the form's schema with `concat`. Its distance is in the display unit. */
-  schema: ObjectSchema<JobIntervals>;
+  schema: ObjectSchema<Intervals>;
   /** Converts the parsed values to job properties. An interval that the form hides is kept. */
-  toJobFields(output: JobIntervals): JobIntervals;
+  toJobFields(output: Intervals): Intervals;
 }
 
 const NO_INTERVALS = { distanceInterval: null, hourInterval: null, monthInterval: null };
@@ -23,7 +24,7 @@ const NO_INTERVALS = { distanceInterval: null, hourInterval: null, monthInterval
 /** The values and rules of JobIntervalFields, for `job` or for a new job. */
 export function useJobIntervalFields(
   bike: JobTextBike,
-  job: JobIntervals = NO_INTERVALS,
+  job: Intervals = NO_INTERVALS,
 ): JobIntervalFieldGroup {
   const { t } = useTranslation();
   const { formatInput } = useFormatters();

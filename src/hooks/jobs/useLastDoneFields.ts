@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { type AnySchema, mixed, object, type ObjectSchema, string } from 'yup';
+import { type AnySchema, object, type ObjectSchema, string } from 'yup';
 
 import { tracksDistance, tracksHours } from '@/domain/bikes';
 import { type BikeMeters, getTrackedMeters, type Meter, METER_FIELDS } from '@/domain/odometer';
 import { toDisplayDistance, toStoredDistance } from '@/domain/units';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import type { FieldSchemas } from '@/hooks/forms/fieldSchemas';
+import { hiddenFieldSchema } from '@/hooks/forms/hiddenFieldSchema';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import type { JobTextBike } from '@/i18n/jobText';
 import type { MaintenanceJob } from '@/types/records';
@@ -37,13 +38,8 @@ const NO_LAST_DONE: LastDoneJobFields = {
   isLastDoneUnknown: false,
 };
 
-/** Outside the mode `known` a field is hidden, so its text is dropped without validation. */
 function restrictToKnownMode<FieldSchema extends AnySchema>(schema: FieldSchema): FieldSchema {
-  const nullSchema = mixed()
-    .nullable()
-    .default(null)
-    .transform(() => null);
-  return schema.when('lastDoneMode', ([mode]) => (mode === 'known' ? schema : nullSchema));
+  return schema.when('lastDoneMode', ([mode]) => (mode === 'known' ? schema : hiddenFieldSchema));
 }
 
 function getInitialMode(job: LastDoneJobFields, bike: JobTextBike): LastDoneMode {

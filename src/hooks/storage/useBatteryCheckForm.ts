@@ -5,6 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import { LIMITS } from '@/domain/limits';
 import { useConfirm } from '@/hooks/common/useConfirm';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToday } from '@/hooks/common/useToday';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
@@ -20,7 +21,7 @@ export interface BatteryCheckFormOptions {
 
 export function useBatteryCheckForm({ session, check, onClose }: BatteryCheckFormOptions): {
   form: Form<{ voltage: string; date: string; note: string }>;
-  deleteCheck(): Promise<void>;
+  deleteCheck(): void;
 } {
   const { t } = useTranslation();
   const services = useServices();
@@ -47,12 +48,12 @@ export function useBatteryCheckForm({ session, check, onClose }: BatteryCheckFor
         bikeId: session.bikeId,
         sessionId: session.id,
       };
-      if (await saveChanges([{ entity: 'batteryChecks', record: { ...identity, ...values } }]))
-        onClose();
+      const record = { ...identity, ...values };
+      if (await saveChanges([{ entity: 'batteryChecks', record }])) onClose();
     },
   });
 
-  async function deleteCheck(): Promise<void> {
+  const [deleteCheck] = useSingleRun(async () => {
     const isConfirmed = await confirm({
       title: t('storage.battery.deleteTitle'),
       confirmLabel: t('common.delete'),
@@ -60,7 +61,7 @@ export function useBatteryCheckForm({ session, check, onClose }: BatteryCheckFor
     });
     if (!isConfirmed || !check) return;
     if (await saveChanges([{ entity: 'batteryChecks', deletedId: check.id }])) onClose();
-  }
+  });
 
   return { form, deleteCheck };
 }

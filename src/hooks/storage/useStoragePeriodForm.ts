@@ -4,6 +4,7 @@ import { object } from 'yup';
 import { withSessionDates } from '@/domain/storage/sessions';
 import { getSessionDates } from '@/domain/storageStatus';
 import { useConfirm } from '@/hooks/common/useConfirm';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import { type Form, useForm } from '@/hooks/forms/useForm';
@@ -12,7 +13,7 @@ import type { StorageSession } from '@/types/records';
 export function useStoragePeriodForm(
   session: StorageSession,
   onClose: () => void,
-): { form: Form<{ startDate: string; endDate: string }>; deletePeriod(): Promise<void> } {
+): { form: Form<{ startDate: string; endDate: string }>; deletePeriod(): void } {
   const { t } = useTranslation();
   const fields = useFieldSchemas();
   const confirm = useConfirm();
@@ -37,7 +38,7 @@ export function useStoragePeriodForm(
     },
   });
 
-  async function deletePeriod(): Promise<void> {
+  const [deletePeriod] = useSingleRun(async () => {
     const isConfirmed = await confirm({
       title: t('storage.period.deleteTitle'),
       message: t('storage.period.deleteMessage'),
@@ -46,7 +47,7 @@ export function useStoragePeriodForm(
     });
     if (!isConfirmed) return;
     if (await saveChanges([{ entity: 'storageSessions', deletedId: session.id }])) onClose();
-  }
+  });
 
   return { form, deletePeriod };
 }

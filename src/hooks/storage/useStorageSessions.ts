@@ -1,5 +1,3 @@
-import { useRef } from 'react';
-
 import { useServices } from '@/context/ServicesContext';
 import { closeSession, createSession, listPastSessions } from '@/domain/storage/sessions';
 import { findOpenSession } from '@/domain/storageStatus';
@@ -23,16 +21,10 @@ export function useStorageSessions(bikeId: string): StorageSessions {
   const saveChanges = useSaveChanges();
   const sessions = useBikeRecords('storageSessions', bikeId);
   const openSessions = sessions.filter((session) => session.endedAt === null);
-  const isStartingRef = useRef(false);
 
-  async function startStorage(): Promise<boolean> {
-    // A double tap would open two sessions.
-    if (isStartingRef.current) return false;
-    isStartingRef.current = true;
+  function startStorage(): Promise<boolean> {
     const record = createSession(services.createId(), bikeId, services.getCurrentTime());
-    const isSaved = await saveChanges([{ entity: 'storageSessions', record }]);
-    isStartingRef.current = false;
-    return isSaved;
+    return saveChanges([{ entity: 'storageSessions', record }]);
   }
 
   function endStorage(editedSession: StorageSession): Promise<boolean> {

@@ -9,13 +9,11 @@ export const bikes = {
   makePlaceholder: 'Who made it?',
   makeRequired: 'Enter the make.',
   model: 'Model',
-  modelPlaceholder: 'Any model',
+  modelPlaceholder: 'Which model?',
   modelRequired: 'Enter the model.',
   year: 'Year',
   yearRange: 'Enter a year from {{min}} to {{max}}.',
-  odometer: 'Odometer',
   odometerRequired: 'Enter what the odometer shows, or 0 for a new bike.',
-  engineHours: 'Engine hours',
   engineHoursRequired: 'Enter what the hour meter shows, or 0 for a new bike.',
   unit: 'Distance unit',
   nickname: 'Nickname',
@@ -34,7 +32,7 @@ export const bikes = {
   unmeasuredJobs_one: '1 job would never come due',
   unmeasuredJobs_other: '{{count}} jobs would never come due',
   unmeasuredJobsDetail:
-    'No interval is left without this meter. After saving, edit or reset the schedule.',
+    'Only the meter you are removing has an interval. After saving, edit or reset the schedule.',
   unitChange: {
     label: 'What should happen to the numbers?',
     convert: 'Convert them',
@@ -57,7 +55,7 @@ export const bikes = {
     done: '{{name}} is archived',
   },
   unarchive: {
-    action: 'Unarchive bike',
+    action: 'Restore bike',
     detail: 'Brings it back to your garage, with reminders',
     done: '{{name}} is back in your garage',
   },

@@ -50,6 +50,5 @@ export const garage = {
     archivedTitle: 'Archived',
     archivedMessage: 'History is kept. Reminders are off.',
     restore: 'Restore',
-    restored: '{{name}} is back in your garage',
   },
 } as const;

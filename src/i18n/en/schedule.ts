@@ -4,7 +4,7 @@ export const schedule = {
   jobCount_one: '1 job',
   jobCount_other: '{{count}} jobs',
   addJob: 'Add a job',
-  switchedOff: 'Switched off',
+  turnedOff: 'Turned off',
   empty: { title: 'No jobs yet', message: 'Add a job of your own, or start from a schedule.' },
   source: {
     general: 'General checklist',
@@ -83,10 +83,10 @@ export const schedule = {
     promise: 'Your history, notes and own jobs are kept.',
     changed: 'Changed',
     added: 'New',
-    deactivated: 'Will be switched off',
+    deactivated: 'Will be turned off',
     unchanged: 'No change',
     was: 'Was: {{value}}',
-    wasOff: 'Switched back on',
+    wasOff: 'Will be turned back on',
     done: 'Schedule reset',
   },
   foldedJobs: {

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { createAccount } from '@test/accounts';
 import { buildBike, buildJob, buildOdometerReading, buildServiceLog } from '@test/builders';
 import { pressAlertButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 async function press(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -107,10 +106,10 @@ test('offline, a bike whose links cannot be turned off is not archived', async (
   expect(screen.getByText('Archive bike')).toBeOnTheScreen();
 });
 
-test('unarchives a bike', async () => {
+test('restores an archived bike', async () => {
   const app = await openEditBike({ bikeOverrides: { archived: true } });
 
-  await press('button', /^Unarchive bike/);
+  await press('button', /^Restore bike/);
 
   await waitForRecords(app, { bikes: [{ archived: false }] });
 });

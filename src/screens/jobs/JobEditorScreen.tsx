@@ -14,39 +14,22 @@ import { Text } from '@/components/Text';
 import { getBikeName } from '@/domain/bikes';
 import { findJobDue } from '@/domain/bikeStatus';
 import { useBikeStatus } from '@/hooks/bikes/useBikeStatus';
-import { useConfirm } from '@/hooks/common/useConfirm';
 import { useGoBack } from '@/hooks/common/useGoBack';
 import { useToast } from '@/hooks/common/useToast';
 import { useRecord } from '@/hooks/data/useRecord';
-import { useSaveChanges } from '@/hooks/data/useSaveChanges';
+import { useDeleteJob } from '@/hooks/jobs/useDeleteJob';
 import { useJobForm } from '@/hooks/jobs/useJobForm';
 import type { RootScreenProps } from '@/types/navigation';
 import type { Bike, MaintenanceJob } from '@/types/records';
 
-function DeleteJobButton(props: { job: MaintenanceJob; onConfirm(): void }): ReactElement {
+function DeleteJobButton(props: { job: MaintenanceJob; allowExit(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const saveChanges = useSaveChanges();
-  const { showSuccess } = useToast();
-
-  async function deleteJob(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('jobs.editor.deleteTitle', { name: props.job.name }),
-      message: t('jobs.editor.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    props.onConfirm();
-    // The job's screens close first, so that they never show it as missing.
+  const deleteJob = useDeleteJob(props.job, () => {
+    props.allowExit();
     const isAboveJobDetail = navigation.getState()?.routes.at(-2)?.name === 'JobDetail';
     navigation.dispatch(StackActions.pop(isAboveJobDetail ? 2 : 1));
-    if (await saveChanges([{ entity: 'jobs', deletedId: props.job.id }])) {
-      showSuccess(t('jobs.editor.deleted'));
-    }
-  }
-
+  });
   return (
     <Button
       variant="dangerText"
@@ -105,7 +88,7 @@ function JobEditor({ bike, job }: { bike: Bike; job: MaintenanceJob | undefined 
           />
         )}
       </CardList>
-      {job && !isLogged && <DeleteJobButton job={job} onConfirm={form.allowExit} />}
+      {job && !isLogged && <DeleteJobButton job={job} allowExit={form.allowExit} />}
       {isLogged && (
         <Text variant="detail" tone="neutral" isCentered>
           {t('jobs.editor.hasHistory')}

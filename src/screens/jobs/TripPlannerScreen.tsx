@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldLayout';
-import { NumberField } from '@/components/form/NumberField';
 import { TripResults } from '@/components/jobs/TripResults';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
+import { MeterField } from '@/components/odometer/MeterField';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { getBikeName, tracksDistance, tracksHours } from '@/domain/bikes';
+import { getBikeName } from '@/domain/bikes';
+import { getTrackedMeters } from '@/domain/odometer';
 import { planTrip } from '@/domain/trip';
 import { useBikeStatus } from '@/hooks/bikes/useBikeStatus';
 import { useToday } from '@/hooks/common/useToday';
@@ -28,21 +29,15 @@ function TripPlanner({ bike }: { bike: Bike }): ReactElement {
     <Screen header={<ScreenHeader title={t('jobs.trip.title')} subtitle={getBikeName(bike)} />}>
       <FormikProvider value={form}>
         <FieldRow>
-          {tracksDistance(bike) && (
-            <NumberField
-              name="distance"
-              label={t('jobs.trip.distance')}
-              unit={t(`common.unitSymbol.${bike.displayUnit}`)}
+          {getTrackedMeters(bike).map((meter) => (
+            <MeterField
+              key={meter}
+              bike={bike}
+              meter={meter}
+              name={meter}
+              label={t(`jobs.trip.${meter}`)}
             />
-          )}
-          {tracksHours(bike) && (
-            <NumberField
-              name="hours"
-              label={t('jobs.trip.hours')}
-              unit={t('common.unitSymbol.hours')}
-              hasDecimals
-            />
-          )}
+          ))}
           <DateField
             name="returnDate"
             label={t('jobs.trip.returnDate')}

@@ -18,7 +18,7 @@ async function openSchedule() {
 
 test('lists a job that is off and switches it on', async () => {
   await openSchedule();
-  expect(screen.getByRole('button', { name: /^Fork oil/ })).toHaveTextContent(/Switched off/);
+  expect(screen.getByRole('button', { name: /^Fork oil/ })).toHaveTextContent(/Turned off/);
 
   fireEvent(screen.getByLabelText('Fork oil'), 'valueChange', true);
 

@@ -16,6 +16,8 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 import { getBikeName } from '@/domain/bikes';
+import { isListed } from '@/domain/due';
+import { toServicePoint } from '@/domain/lastDone';
 import { useToast } from '@/hooks/common/useToast';
 import { useRecord } from '@/hooks/data/useRecord';
 import { useJobText } from '@/hooks/jobs/useJobText';
@@ -40,9 +42,7 @@ function Schedule({ bike }: { bike: Bike }): ReactElement {
   const jobText = useJobText(bike);
   const [isSettingLastDone, setIsSettingLastDone] = useState(false);
   const bikeId = bike.id;
-  const activeJobs = jobDues
-    .filter((due) => due.job.active && !due.isCompleted)
-    .map(({ job }) => job);
+  const activeJobs = jobDues.filter(isListed).map(({ job }) => job);
 
   async function saveLastDone(jobIds: string[], lastDone: LastDoneJobFields): Promise<boolean> {
     const isSaved = await editJobs(
@@ -103,11 +103,7 @@ function Schedule({ bike }: { bike: Bike }): ReactElement {
             <ScheduleJobRow
               job={job}
               jobText={jobText}
-              lastDone={{
-                date: lastDone.date,
-                distance: lastDone.distance?.dashValue ?? null,
-                hours: lastDone.hours?.dashValue ?? null,
-              }}
+              lastDone={toServicePoint(lastDone)}
               onPress={() => navigate('JobEditor', { bikeId, jobId: job.id })}
               onSwitch={(active) => editJobs([job], { active })}
             />

@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Checklist } from '@/components/storage/Checklist';
 import { getBikeName } from '@/domain/bikes';
 import type { ChecklistKind } from '@/domain/storage/checklists';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useOptimisticRecord } from '@/hooks/data/useOptimisticRecord';
 import { useRecord } from '@/hooks/data/useRecord';
@@ -36,12 +37,12 @@ function SessionChecklist({
   const { endStorage } = useStorageSessions(bike.id);
   const [session, updateSession] = useOptimisticRecord('storageSessions', storedSession);
 
-  async function returnToRoad(): Promise<void> {
+  const [returnToRoad] = useSingleRun(async () => {
     if (!(await endStorage(session))) return;
     showSuccess(t('storage.ended', { name: getBikeName(bike) }));
     // Time kept counting in storage, so the rider sees next what has come due.
     navigation.dispatch(StackActions.popTo('BikeDetail', { bikeId: bike.id, tab: 'due' }));
-  }
+  });
 
   function returnToStorageTab(): void {
     navigation.dispatch(StackActions.popTo('BikeDetail', { bikeId: bike.id, tab: 'storage' }));
@@ -78,6 +79,9 @@ export function StorageChecklistScreen({
   const kind = route.params.kind === 'road' ? 'road' : 'storage';
   const bike = useRecord('bikes', bikeId);
   const { openSession, pastSessions, startStorage } = useStorageSessions(bikeId);
+  const [startStorageOnce] = useSingleRun(async () => {
+    await startStorage();
+  });
   if (!bike) return <MissingRecordScreen />;
 
   const header = (
@@ -85,8 +89,9 @@ export function StorageChecklistScreen({
   );
   // The road checklist stays usable after a reading or another device has ended storage.
   const session = openSession ?? (kind === 'road' ? pastSessions[0] : undefined);
-  if (session)
+  if (session) {
     return <SessionChecklist bike={bike} kind={kind} storedSession={session} header={header} />;
+  }
   return (
     <Screen header={header}>
       <EmptyState
@@ -94,7 +99,7 @@ export function StorageChecklistScreen({
         title={t('storage.notStored.title')}
         message={t('storage.notStored.message')}
       >
-        <Button label={t('storage.start')} onPress={startStorage} />
+        <Button label={t('storage.start')} onPress={startStorageOnce} />
       </EmptyState>
     </Screen>
   );
