@@ -42,6 +42,10 @@ export function planSchedule(
   ]);
 }
 
+export function pickBuild({ finalDrive, coolingType, engineType }: BikeBuild): BikeBuild {
+  return { finalDrive, coolingType, engineType };
+}
+
 /** Returns the bike's build with the values that `template` states. */
 export function getTemplateBuild(template: ScheduleTemplate | null, bike: BikeBuild): BikeBuild {
   return {

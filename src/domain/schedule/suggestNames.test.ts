@@ -19,6 +19,10 @@ test('suggests a model once, whatever its markets and spellings', () => {
   expect(suggestModels(TEMPLATES, 'suzuki', 'sv')).toEqual(['SV650', 'SV650A', 'SV650X']);
 });
 
+test('suggests no alias for an empty model', () => {
+  expect(suggestModels(TEMPLATES, 'KTM', '')).toEqual(['390 Duke', '85 SX']);
+});
+
 test.each([
   [
     ['yamaha', 'mt07'],

@@ -38,12 +38,17 @@ export function suggestMakes(templates: readonly ScheduleTemplate[], text: strin
   return filterNames(listMakes(templates), text);
 }
 
+/** Aliases appear only once the rider types, since many just reorder their model's name. */
 export function suggestModels(
   templates: readonly ScheduleTemplate[],
   make: string,
   text: string,
 ): string[] {
-  return filterNames(listModels(templates, make), text);
+  const names =
+    text.trim() === ''
+      ? findTemplatesOfMake(templates, make).map((template) => template.model)
+      : listModels(templates, make);
+  return filterNames(names, text);
 }
 
 /** Returns the manufacturer's spelling of a known make and model, and other text as typed. */

@@ -3,6 +3,7 @@ import { type Dispatch, type SetStateAction, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DEFAULT_BUILD } from '@/domain/schedule/generalChecklist';
+import { pickBuild } from '@/domain/schedule/planSchedule';
 import type { JobEdits } from '@/domain/schedule/reviewEdits';
 import type { ScheduleChoices } from '@/domain/schedule/scheduleChoices';
 import { useGoBack } from '@/hooks/common/useGoBack';
@@ -46,7 +47,7 @@ export function useAddBikeFlow(): NewBikeForm & { review: ReviewStep | null } {
     const isSameSchedule = SCHEDULE_PROPERTIES.every(
       (name) => submitted.bike[name] === newBike?.bike[name],
     );
-    if (!isSameSchedule) setState(INITIAL_STATE);
+    if (!isSameSchedule) setState({ ...INITIAL_STATE, build: pickBuild(submitted.bike) });
     Keyboard.dismiss();
     setNewBike(submitted);
     setIsReviewing(true);

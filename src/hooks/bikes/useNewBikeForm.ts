@@ -1,9 +1,9 @@
 import { useServices } from '@/context/ServicesContext';
 import { getTrackedMeters } from '@/domain/odometer';
 import { createFirstReading } from '@/domain/readings/firstReading';
-import { DEFAULT_BUILD } from '@/domain/schedule/generalChecklist';
 import { getDefaultMeterType } from '@/domain/schedule/scheduleChoices';
 import { spellBikeName } from '@/domain/schedule/suggestNames';
+import { getTypicalBuild } from '@/domain/schedule/typicalBuild';
 import { useToday } from '@/hooks/common/useToday';
 import { usePreferences } from '@/hooks/data/usePreferences';
 import { type Form, useForm } from '@/hooks/forms/useForm';
@@ -54,7 +54,7 @@ export function useNewBikeForm(
       const bike = {
         ...details,
         ...spellBikeName(templates, details),
-        ...DEFAULT_BUILD,
+        ...getTypicalBuild(templates, details),
         id: createId(),
         unit: details.displayUnit,
         meterType: getMeterType(details),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 import { findFirstReading } from '@/domain/readings/firstReading';
-import { getTemplateBuild } from '@/domain/schedule/planSchedule';
+import { getTemplateBuild, pickBuild } from '@/domain/schedule/planSchedule';
 import { resetSchedule, type ScheduleReset } from '@/domain/schedule/resetSchedule';
 import {
   type ScheduleChoices,
@@ -49,7 +49,7 @@ export function useScheduleReset(bike: Bike): ScheduleResetReview {
   const today = useToday();
   const [choices, setChoices] = useState<ScheduleChoices>({
     templateId: bike.templateId ?? undefined,
-    build: getTemplateBuild(null, bike),
+    build: pickBuild(bike),
     startingPoint: 'today',
   });
 
