@@ -11,7 +11,11 @@ function planJobs(jobOverrides, trip) {
     logs: [],
   };
   const { activeJobs } = getBikeDue(records, buildReminderPrefs(), '2026-06-12');
-  return planTrip(activeJobs, { distance: null, hours: null, returnDate: null, ...trip });
+  return planTrip(
+    activeJobs,
+    { distance: null, hours: null, returnDate: null, ...trip },
+    '2026-06-12',
+  );
 }
 
 it.each([
@@ -28,6 +32,26 @@ it('lists overdue jobs and jobs without a known history before the trip', () => 
 
   expect(plan.beforeTrip).toHaveLength(2);
   expect(plan.duringTrip).toEqual([]);
+});
+
+it('lists an overdue job again when the trip outlasts its interval', () => {
+  const plan = planJobs([{ distanceInterval: 100 }], { distance: 350 });
+
+  expect(plan.duringTrip).toMatchObject([{ limit: { remaining: 100 }, occurrenceCount: 3 }]);
+});
+
+it('does not repeat an overdue one-time job', () => {
+  const plan = planJobs([{ distanceInterval: 100, isRecurring: false }], { distance: 350 });
+
+  expect(plan.duringTrip).toEqual([]);
+});
+
+it('counts the occurrences by the limit that repeats most often', () => {
+  const job = { distanceInterval: 1000, monthInterval: 1, lastDoneDate: '2026-06-01' };
+
+  const plan = planJobs([job], { distance: 900, returnDate: '2026-09-01' });
+
+  expect(plan.duringTrip).toMatchObject([{ limit: { kind: 'distance' }, occurrenceCount: 3 }]);
 });
 
 it('orders jobs by distance into the trip, then by date', () => {

@@ -39,7 +39,7 @@ export function TripResults({ bike, plan }: { bike: Bike; plan: TripPlan }): Rea
   const { formatDate } = useFormatters();
   const { formatAmount, formatRemainder } = useJobText(bike);
   const { beforeTrip, duringTrip, hasUncheckedLimits: isPartial } = plan;
-  const jobCount = beforeTrip.length + duringTrip.length;
+  const jobCount = new Set([...beforeTrip, ...duringTrip.map(({ due }) => due)]).size;
 
   function formatTripPoint(limit: DueLimit): string {
     return limit.kind === 'time'
@@ -63,7 +63,7 @@ export function TripResults({ bike, plan }: { bike: Bike; plan: TripPlan }): Rea
       <Banner
         icon="map"
         title={t('jobs.trip.summary', { count: jobCount })}
-        message={t('jobs.trip.summaryMessage')}
+        message={t(isPartial ? 'jobs.trip.partialMessage' : 'jobs.trip.summaryMessage')}
       />
       {beforeTrip.length > 0 && (
         <Section title={t('jobs.trip.before')}>

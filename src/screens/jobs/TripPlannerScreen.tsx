@@ -47,7 +47,7 @@ function TripPlanner({ bike }: { bike: Bike }): ReactElement {
         </FieldRow>
       </FormikProvider>
       {trip ? (
-        <TripResults bike={bike} plan={planTrip(activeJobs, trip)} />
+        <TripResults bike={bike} plan={planTrip(activeJobs, trip, today)} />
       ) : (
         <EmptyState
           isCompact
