@@ -28,7 +28,7 @@ function formatCheckInLine(t: TFunction, { bike, checkInKind }: PlannedNotificat
 }
 
 export function toLocalNotification(t: TFunction, planned: PlannedNotification): LocalNotification {
-  const { bike, jobs, deliveryTime } = planned;
+  const { bike, jobs, checkInKind, deliveryTime } = planned;
   const lines = [
     formatJobLine(t, jobs, 'overdue'),
     formatJobLine(t, jobs, 'due_soon'),
@@ -37,6 +37,7 @@ export function toLocalNotification(t: TFunction, planned: PlannedNotification):
   return {
     id: `${bike.id}/${deliveryTime.getTime()}`,
     bikeId: bike.id,
+    tab: checkInKind === 'battery' && jobs.length === 0 ? 'storage' : 'due',
     title: getBikeName(bike),
     body: lines.filter(Boolean).join('\n'),
     deliveryTime,

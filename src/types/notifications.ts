@@ -1,10 +1,15 @@
 /** `requestable` means that the system will show its permission dialog. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied' | 'unsupported';
 
-export interface LocalNotification {
+/** What a tap on a notification opens. */
+export interface NotificationTarget {
+  bikeId: string;
+  tab: 'due' | 'storage';
+}
+
+export interface LocalNotification extends NotificationTarget {
   /** Scheduling an id again replaces the pending notification. */
   id: string;
-  bikeId: string;
   title: string;
   body: string;
   deliveryTime: Date;
@@ -19,5 +24,5 @@ export interface DeviceNotifications {
   /** Cancels pending notifications and dismisses delivered ones. */
   clearAll(): Promise<void>;
   /** Reports each tap once, including the one that launched the app. Returns an unsubscriber. */
-  subscribeToTaps(listener: (bikeId: string) => void): () => void;
+  subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
 }

@@ -10,7 +10,7 @@ import {
   resetNotificationCenter,
   tapNotification,
 } from '@test/mocks/expoNotifications';
-import { getPushes, pushPreferences, runReminderJob } from '@test/reminders';
+import { buildStoredGarage, getPushes, pushPreferences, runReminderJob } from '@test/reminders';
 import { pressAlertButton, renderApp } from '@test/renderApp';
 import * as authApi from '@/services/api/auth';
 import { permissionState } from '@/services/notifications/permissionState';
@@ -93,6 +93,18 @@ test('a tap opens the bike', async () => {
   act(() => tapNotification({ bikeId: bike.id }));
 
   expect(await screen.findByRole('tab', { name: 'Due' })).toBeOnTheScreen();
+});
+
+test('a tap on a battery check-in opens the Storage tab', async () => {
+  const account = await createAccount(buildStoredGarage().changes);
+  await pushPreferences(account, { push: true });
+  notificationCenter.permission = 'granted';
+  await renderApp({ account });
+  await waitFor(() => expect(getScheduledNotifications()).not.toEqual([]));
+
+  act(() => tapNotification(getScheduledNotifications()[0].data));
+
+  expect(await screen.findByRole('tab', { name: 'Storage', selected: true })).toBeOnTheScreen();
 });
 
 test('a tap that launches the app opens the bike', async () => {

@@ -8,9 +8,7 @@ export function useNotificationTaps(): void {
   const navigation = useNavigation();
   useEffect(
     () =>
-      deviceNotifications.subscribeToTaps((bikeId) =>
-        navigation.navigate('BikeDetail', { bikeId }),
-      ),
+      deviceNotifications.subscribeToTaps((target) => navigation.navigate('BikeDetail', target)),
     [navigation],
   );
 }

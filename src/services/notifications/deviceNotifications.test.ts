@@ -8,9 +8,10 @@ import {
 import { deviceNotifications } from './deviceNotifications';
 
 const CHANNEL_NAME = 'Reminders';
+const TARGET = { bikeId: 'bike', tab: 'due' } as const;
 
 function buildNotification(id: string) {
-  return { id, bikeId: 'bike', title: id, body: '', deliveryTime: new Date(2030, 0, 1, 8) };
+  return { ...TARGET, id, title: id, body: '', deliveryTime: new Date(2030, 0, 1, 8) };
 }
 
 beforeEach(resetNotificationCenter);
@@ -37,17 +38,17 @@ test('a tap reports its bike', () => {
   const listener = jest.fn();
   deviceNotifications.subscribeToTaps(listener);
 
-  tapNotification({ bikeId: 'bike' });
+  tapNotification(TARGET);
 
-  expect(listener.mock.calls).toEqual([['bike']]);
+  expect(listener.mock.calls).toEqual([[TARGET]]);
 });
 
 test('the tap that launched the app is reported to the first subscriber only', () => {
   const listener = jest.fn();
-  tapNotification({ bikeId: 'bike' });
+  tapNotification(TARGET);
 
   deviceNotifications.subscribeToTaps(listener)();
   deviceNotifications.subscribeToTaps(listener)();
 
-  expect(listener.mock.calls).toEqual([['bike']]);
+  expect(listener.mock.calls).toEqual([[TARGET]]);
 });

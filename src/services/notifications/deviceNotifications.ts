@@ -46,10 +46,10 @@ async function cancelAllExcept(notifications: readonly LocalNotification[]): Pro
 }
 
 function scheduleNotification(notification: LocalNotification): Promise<string> {
-  const { id, bikeId, title, body, deliveryTime } = notification;
+  const { id, bikeId, tab, title, body, deliveryTime } = notification;
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { bikeId } },
+    content: { title, body, sound: true, data: { bikeId, tab } },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: deliveryTime,
@@ -84,8 +84,8 @@ export const deviceNotifications: DeviceNotifications = {
     function reportTap(response: Notifications.NotificationResponse): void {
       // The module retains the last response, which the next subscriber would report again.
       Notifications.clearLastNotificationResponse();
-      const bikeId = response.notification.request.content.data?.bikeId;
-      if (typeof bikeId === 'string') listener(bikeId);
+      const { bikeId, tab } = response.notification.request.content.data ?? {};
+      if (typeof bikeId === 'string') listener({ bikeId, tab: tab === 'storage' ? tab : 'due' });
     }
 
     const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
