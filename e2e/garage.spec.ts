@@ -7,8 +7,8 @@ import {
 } from '../test/garages';
 import { expect, getVisibleText, openSignedIn, test } from './support/fixtures';
 
-function getSection(page, status) {
-  return page.getByTestId(`jobs-${status}`);
+function getRows(page, status) {
+  return page.getByTestId(`job-${status}`);
 }
 
 async function openBikeCard(page, name = 'Daily') {
@@ -24,7 +24,7 @@ test('acceptance 2: a job last done 13 months ago is overdue without any riding'
   await openBikeCard(page);
 
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
-  await expect(getSection(page, 'overdue')).toContainText('31 days overdue');
+  await expect(getRows(page, 'overdue')).toContainText('31 days overdue');
 });
 
 test('acceptance 3: a job due at 10,000 mi is due soon at 9,600 mi', async ({ page }) => {
@@ -34,7 +34,7 @@ test('acceptance 3: a job due at 10,000 mi is due soon at 9,600 mi', async ({ pa
   await openBikeCard(page);
 
   await expect(page.getByRole('heading', { name: 'Due soon' })).toBeVisible();
-  await expect(getSection(page, 'due_soon')).toContainText('in 400 mi / 7 months');
+  await expect(getRows(page, 'due_soon')).toContainText('in 400 mi / 7 months');
 });
 
 test('a bike with both meters shows an hour job and a distance job', async ({ page }) => {
@@ -42,8 +42,8 @@ test('a bike with both meters shows an hour job and a distance job', async ({ pa
 
   await openBikeCard(page, 'Enduro');
 
-  await expect(getSection(page, 'overdue')).toContainText('Engine oil1 h overdue');
-  await expect(getSection(page, 'due_soon')).toContainText('Tiresin 400 km');
+  await expect(getRows(page, 'overdue')).toContainText('Engine oil1 h overdue');
+  await expect(getRows(page, 'due_soon')).toContainText('Tiresin 400 km');
 });
 
 test('a job turns overdue when the date changes while the Garage is open', async ({ page }) => {
@@ -55,6 +55,16 @@ test('a job turns overdue when the date changes while the Garage is open', async
   await page.context().clock.fastForward('24:00:00');
 
   await expect(page.getByText('1 job overdue')).toBeVisible();
+});
+
+test('the three counts of a card share one line on a 320-wide screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openSignedIn(page, { changes: buildDailyBike() });
+
+  const overdueBox = await getVisibleText(page, '2 overdue').boundingBox();
+  const okBox = await getVisibleText(page, '3 OK').boundingBox();
+
+  expect(okBox.y).toBe(overdueBox.y);
 });
 
 test('the selected tab survives a reload', async ({ page }) => {
@@ -88,7 +98,7 @@ test('logs a due job other than the most urgent in three taps', async ({ page })
   await page.getByRole('button', { name: 'Log Air filter' }).click();
   await page.getByRole('button', { name: 'Save service' }).click();
 
-  await expect(getSection(page, 'ok')).toContainText('Air filter');
+  await expect(getRows(page, 'ok')).toContainText(['Air filter']);
 });
 
 test('updates the odometer in two taps', async ({ page }) => {

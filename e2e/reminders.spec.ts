@@ -77,7 +77,7 @@ test('a past period refuses an end before its start', async ({ page }) => {
   await page.getByLabel('Back on the road').fill('2026-03-01');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByText('This can’t be before the day it was stored.')).toBeVisible();
+  await expect(page.getByText("This can't be before the day it was stored.")).toBeVisible();
 });
 
 test('closing a changed battery check asks first', async ({ page }) => {

@@ -83,7 +83,7 @@ test('adds an unknown shaft-drive, air-cooled bike in five taps', async ({ page 
   await openSignedIn(page);
   const getTapCount = await countTaps(page);
   await pressButton(page, 'Add your first bike');
-  await openReview(page, { make: 'Moto Guzzi', model: 'V7', year: '2019', odometer: '9000' });
+  await openReview(page, { make: 'BMW', model: 'R 80 GS', year: '1990', odometer: '9000' });
 
   await page.getByRole('radio', { name: 'Shaft' }).click();
   await page.getByRole('radio', { name: 'Air-cooled' }).click();
@@ -104,4 +104,18 @@ test("the browser's Back returns from the review to the filled form", async ({ p
 
   await expect(page.getByRole('textbox', { name: 'Model' })).toHaveValue('mt07');
   await expect(page).toHaveURL('/add-bike');
+});
+
+test('Enter moves through the four fields of Add Bike and opens the review', async ({ page }) => {
+  await openSignedIn(page, { path: '/add-bike' });
+  const textsByLabel = { Make: 'Ducati', Model: 'Monster', Year: '1998', Odometer: '22105' };
+  await page.getByRole('textbox', { name: 'Make' }).focus();
+
+  for (const [name, text] of Object.entries(textsByLabel)) {
+    await expect(page.getByRole('textbox', { name })).toBeFocused();
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+  }
+
+  await expect(page.getByRole('heading', { name: 'Review schedule' })).toBeVisible();
 });

@@ -5,6 +5,10 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function pressRadio(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
 export async function typeInField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -28,7 +28,7 @@ async function openBike(page, changes, text, subpath = '') {
 }
 
 async function openJob(page, changes, jobIndex) {
-  await openBike(page, changes, 'Log this job', `/jobs/${changes.jobs[jobIndex].id}`);
+  await openBike(page, changes, 'Last done', `/jobs/${changes.jobs[jobIndex].id}`);
 }
 
 defineScene('garage', async (page) => {
@@ -49,6 +49,11 @@ defineScene('garage-long-name', async (page) => {
   const archivedBike = buildBikeChanges({ bike: { nickname: 'First love', archived: true } });
   await openSignedIn(page, { changes: mergeChanges(buildLongNameBike(), archivedBike) });
   await page.getByText(LONG_NAME).waitFor();
+});
+
+defineScene('garage-only-archived', async (page) => {
+  await openSignedIn(page, { changes: buildDailyBike({ archived: true }) });
+  await page.getByText('No bikes on the road').waitFor();
 });
 
 defineScene('garage-empty', async (page) => {
@@ -77,6 +82,24 @@ defineScene('bike-due-end', async (page) => {
   await page.getByText('Edit schedule').scrollIntoViewIfNeeded();
 });
 
+defineScene('bike-unsynced', async (page) => {
+  await openBike(page, buildDailyBike(), 'All good');
+  await waitForAllScreens(page);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Log Brake fluid' }).click();
+  await page.getByRole('button', { name: 'Save service' }).click();
+  await getVisibleText(page, /^Offline/).waitFor();
+});
+
+defineScene('bike-hours-only', (page) => {
+  const changes = buildBikeChanges({
+    bike: { nickname: '', make: 'Kawasaki', model: 'KX450', meterType: 'hours' },
+    jobs: [{ hourInterval: 15, baselineEngineHours: 40 }],
+    readings: [{ odometer: null, engineHours: 52.5 }],
+  });
+  return openBike(page, changes, 'Due soon');
+});
+
 defineScene('bike-two-meters', (page) => openBike(page, buildTwoMeterBike(), 'Tires'));
 
 defineScene('bike-long-name', (page) => openBike(page, buildLongNameBike(), 'Overdue'));
@@ -95,6 +118,16 @@ defineScene('job', (page) => openJob(page, buildDailyBike(), 0));
 defineScene('job-not-sure', (page) => openJob(page, buildDailyBike(), 6));
 
 defineScene('job-off', (page) => openJob(page, buildDailyBike(), 8));
+
+defineScene('job-completed', (page) =>
+  openJob(
+    page,
+    buildBikeChanges({ jobs: [{ name: 'First service', isRecurring: false }], logs: [{}] }),
+    0,
+  ),
+);
+
+defineScene('job-long-name', (page) => openJob(page, buildLongNameBike(), 0));
 
 defineScene('job-editor', async (page) => {
   const changes = buildDailyBike();

@@ -19,6 +19,8 @@ export interface CardSectionListProps<Item> {
   renderRow(item: Item): ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
+  /** The number of rows and section titles in the first render. */
+  initialItemCount?: number;
 }
 
 /** A virtualized list with one titled card per section. It scrolls clear of a floating button. */
@@ -27,6 +29,7 @@ export function CardSectionList<Item extends { id: string }>({
   renderRow,
   header,
   footer,
+  initialItemCount = 8,
 }: CardSectionListProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -47,7 +50,7 @@ export function CardSectionList<Item extends { id: string }>({
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={8}
+      initialNumToRender={initialItemCount}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

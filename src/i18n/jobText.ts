@@ -16,7 +16,7 @@ export type JobTextBike = Pick<Bike, 'unit' | 'displayUnit' | 'meterType'>;
 export interface JobText {
   /** "9,600 mi" or "12.5 h" */
   formatMeterValue(meter: Meter, value: number): string;
-  /** "45 days", "7 months" or "3 years" */
+  /** "45 days", "7 months" or "2.5 years" */
   formatDuration(dayCount: number): string;
   /** The distance, hours or time to or past the due point: "420 mi". */
   formatAmount(limit: DueLimit): string;
@@ -65,7 +65,8 @@ export function createJobText(
     if (dayCount <= MAXIMUM_EXACT_DAYS) return t('jobs.duration.days', { count: dayCount });
     const monthCount = Math.round(dayCount / DAYS_PER_MONTH);
     if (monthCount <= MAXIMUM_MONTH_COUNT) return t('jobs.duration.months', { count: monthCount });
-    return t('jobs.duration.years', { count: Math.round(monthCount / 12) });
+    const halfYearCount = Math.round(monthCount / 6);
+    return t('jobs.duration.years', { value: formatters.formatNumber(halfYearCount / 2, 1) });
   }
 
   function formatAmount({ kind, remaining }: DueLimit): string {

@@ -96,7 +96,12 @@ export function BikeHeader({ status }: { status: BikeStatus }): ReactElement {
           onPress={() => navigation.navigate('OdometerReadings', params)}
           style={styles.meter}
         >
-          <HeaderText variant="display" color={headerColors.text}>
+          <HeaderText
+            variant="display"
+            color={headerColors.text}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {value} <HeaderText variant="body">{unit}</HeaderText>
           </HeaderText>
           {detail !== '' && <HeaderText variant="detailStrong">{detail}</HeaderText>}

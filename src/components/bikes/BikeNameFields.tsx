@@ -35,8 +35,14 @@ const NAME_INPUT_PROPS = {
   submitBehavior: 'submit',
 } as const;
 
-/** The `make`, `model` and `year` fields. `children` share the year's row. */
-export function BikeNameFields({ children }: { children: ReactNode }): ReactElement {
+interface BikeNameFieldsProps {
+  /** The field that shares the year's row. */
+  children: ReactNode;
+  onYearSubmit?(): void;
+}
+
+/** The `make`, `model` and `year` fields. */
+export function BikeNameFields({ children, onYearSubmit }: BikeNameFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { templates } = useScheduleCatalog();
   const make = useFormField<string>('make');
@@ -93,6 +99,7 @@ export function BikeNameFields({ children }: { children: ReactNode }): ReactElem
           name="year"
           label={t('bikes.year')}
           onFocus={() => setLastFocusedName('year')}
+          onSubmitEditing={onYearSubmit}
         />
         {children}
       </FieldRow>

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { CardList } from '@/components/Card';
 import { FieldRow } from '@/components/form/FieldLayout';
@@ -25,12 +26,17 @@ export function NewBikeFormStep({ form, meterType }: NewBikeForm): ReactElement 
   const [isExpanded, setIsExpanded] = useState(
     values.nickname !== '' || values.purchaseDate !== '' || values.meterType !== null,
   );
+  const readingRef = useRef<TextInput>(null);
   const hasOdometer = tracksDistance({ meterType });
 
   return (
     <FormScreen form={form} title={t('bikes.addTitle')} submitLabel={t('bikes.next')}>
-      <BikeNameFields>
-        <FirstReadingField meter={hasOdometer ? 'distance' : 'hours'} />
+      <BikeNameFields onYearSubmit={() => readingRef.current?.focus()}>
+        <FirstReadingField
+          ref={readingRef}
+          meter={hasOdometer ? 'distance' : 'hours'}
+          onSubmitEditing={form.submitForm}
+        />
       </BikeNameFields>
       {hasOdometer && <UnitField />}
       <ScheduleHint values={values} meterType={meterType} />

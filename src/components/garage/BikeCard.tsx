@@ -11,6 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { getBikeModelName, getBikeName } from '@/domain/bikes';
 import type { BikeStatus } from '@/domain/bikeStatus';
 import { useMeterDisplays } from '@/hooks/bikes/useMeterDisplays';
+import { useTextRoom } from '@/hooks/common/useTextRoom';
 import { layout, spacing } from '@/theme/tokens';
 
 import { NextJobLine, StorageLine } from './BikeCardLines';
@@ -53,6 +54,7 @@ export const BikeCard = memo(function BikeCard({
   lineCount,
 }: BikeCardProps): ReactElement {
   const navigation = useNavigation();
+  const { hasRoomForTile } = useTextRoom();
   const { bike, openSession } = status;
   const nextJobs = status.activeJobs.slice(0, openSession ? lineCount - 1 : lineCount);
   const openBike = (): void => navigation.navigate('BikeDetail', { bikeId: bike.id });
@@ -61,7 +63,7 @@ export const BikeCard = memo(function BikeCard({
       <View>
         <Row>
           <Touchable onPress={openBike} style={styles.identity}>
-            <IconTile name="two-wheeler" size={48} fillColor={avatarColor} />
+            {hasRoomForTile && <IconTile name="two-wheeler" size={48} fillColor={avatarColor} />}
             <View style={styles.names}>
               <Text variant="heading" numberOfLines={2}>
                 {getBikeName(bike)}

@@ -5,10 +5,20 @@ import { STATUS_ICONS } from '@/components/jobs/StatusPill';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Stack';
 import type { DueCounts } from '@/domain/due';
-import { DUE_STATUSES } from '@/domain/dueLimits';
+import { DUE_STATUSES, type DueStatus } from '@/domain/dueLimits';
+import { useTextRoom } from '@/hooks/common/useTextRoom';
 
 export function StatusCounts({ counts }: { counts: DueCounts }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useTextRoom();
+
+  function getLabel(status: DueStatus): string {
+    const isShortened = isNarrow && status === 'due_soon';
+    return t(isShortened ? 'garage.dueSoonShort' : `garage.count.${status}`, {
+      count: counts[status],
+    });
+  }
+
   return (
     <Row gap="xs" isWrapping>
       {DUE_STATUSES.map((status) => (
@@ -16,7 +26,7 @@ export function StatusCounts({ counts }: { counts: DueCounts }): ReactElement {
           key={status}
           icon={STATUS_ICONS[status]}
           tone={counts[status] > 0 ? status : 'neutral'}
-          label={t(`garage.count.${status}`, { count: counts[status] })}
+          label={getLabel(status)}
         />
       ))}
     </Row>

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { CalendarDate } from '@/domain/dates';
 import type { JobDue } from '@/domain/due';
+import { useTextRoom } from '@/hooks/common/useTextRoom';
 import type { JobText } from '@/i18n/jobText';
 import { spacing } from '@/theme/tokens';
 
@@ -27,7 +28,7 @@ function CaptionedLine(props: { caption: string | null; children: ReactNode }): 
   return (
     <View style={styles.line}>
       <View style={styles.lineText}>{props.children}</View>
-      {props.caption !== null && (
+      {!!props.caption && (
         <Text variant="caption" tone="neutral">
           {props.caption}
         </Text>
@@ -39,19 +40,31 @@ function CaptionedLine(props: { caption: string | null; children: ReactNode }): 
 export function DueRow({ due, forecastDate, jobText }: DueRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow, hasRoomForTile } = useTextRoom();
   const { job, status, nearerLimit } = due;
   const params = { bikeId: job.bikeId, jobId: job.id };
   const isCountingFromBaseline = job.isRecurring && !due.hasRecord && !due.isUnsure;
   const isProgressKnown = nearerLimit !== null && nearerLimit.status === status;
+  const forecast = forecastDate && jobText.formatForecast(forecastDate);
+  const recordNote = isCountingFromBaseline ? t('jobs.noRecord') : null;
+  // Without room beside the name, the forecast would separate it from the remainder.
+  const nameCaption = isNarrow ? null : forecast;
+  const remainderCaption = isNarrow
+    ? [forecast, recordNote].filter(Boolean).join(' · ')
+    : recordNote;
   return (
     <Row gap="md">
-      <Touchable onPress={() => navigation.navigate('JobDetail', params)} style={styles.row}>
-        <JobIcon job={job} tone={status} />
+      <Touchable
+        testID={`job-${status}`}
+        onPress={() => navigation.navigate('JobDetail', params)}
+        style={styles.row}
+      >
+        {hasRoomForTile && <JobIcon job={job} tone={status} />}
         <View style={styles.texts}>
-          <CaptionedLine caption={forecastDate && jobText.formatForecast(forecastDate)}>
+          <CaptionedLine caption={nameCaption}>
             <Text variant="bodyStrong">{job.name}</Text>
           </CaptionedLine>
-          <CaptionedLine caption={isCountingFromBaseline ? t('jobs.noRecord') : null}>
+          <CaptionedLine caption={remainderCaption}>
             <RemainderText due={due} jobText={jobText} />
           </CaptionedLine>
           {isProgressKnown && (

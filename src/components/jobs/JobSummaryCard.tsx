@@ -7,6 +7,7 @@ import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { isListed, type JobDue } from '@/domain/due';
+import { useTextRoom } from '@/hooks/common/useTextRoom';
 import type { JobText } from '@/i18n/jobText';
 import { spacing } from '@/theme/tokens';
 
@@ -15,11 +16,14 @@ import { StatusPill } from './StatusPill';
 
 export function JobSummaryCard({ due, jobText }: { due: JobDue; jobText: JobText }): ReactElement {
   const { t } = useTranslation();
+  const { hasRoomForTile } = useTextRoom();
   const { job, status } = due;
   return (
     <Card>
       <Row gap="lg">
-        <JobIcon job={job} size={64} tone={isListed(due) ? status : 'neutral'} />
+        {hasRoomForTile && (
+          <JobIcon job={job} size={64} tone={isListed(due) ? status : 'neutral'} />
+        )}
         <View style={styles.texts}>
           {isListed(due) && (
             <>

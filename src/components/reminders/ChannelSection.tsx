@@ -6,6 +6,7 @@ import { IconTile } from '@/components/IconTile';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
+import { useTextRoom } from '@/hooks/common/useTextRoom';
 import { useUser } from '@/hooks/data/useUser';
 import type { ReminderSettings } from '@/hooks/reminders/useReminderSettings';
 
@@ -14,6 +15,7 @@ import { DenialBanner, OfferBanner } from './PermissionBanners';
 export function ChannelSection({ settings }: { settings: ReminderSettings }): ReactElement {
   const { t } = useTranslation();
   const { email } = useUser();
+  const { hasRoomForTile } = useTextRoom();
   const { preferences, permission, setPushEnabled, updatePreferences } = settings;
   const isAnyChannelOn = preferences.push || preferences.email;
   return (
@@ -23,7 +25,7 @@ export function ChannelSection({ settings }: { settings: ReminderSettings }): Re
     >
       <CardList>
         <SwitchRow
-          leading={<IconTile name="notifications" size={40} />}
+          leading={hasRoomForTile && <IconTile name="notifications" size={40} />}
           title={t('reminders.channels.push')}
           subtitle={t(
             permission === 'unsupported'
@@ -34,7 +36,7 @@ export function ChannelSection({ settings }: { settings: ReminderSettings }): Re
           onChange={setPushEnabled}
         />
         <SwitchRow
-          leading={<IconTile name="mail" size={40} />}
+          leading={hasRoomForTile && <IconTile name="mail" size={40} />}
           title={t('reminders.channels.email')}
           isOn={preferences.email}
           onChange={(isOn) => updatePreferences({ email: isOn })}

@@ -6,6 +6,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import type { ServicePoint } from '@/domain/lastDone';
 import type { JobDraft } from '@/domain/schedule/types';
+import { useTextRoom } from '@/hooks/common/useTextRoom';
 import type { JobText } from '@/i18n/jobText';
 
 interface ScheduleJobRowProps {
@@ -24,12 +25,13 @@ export function ScheduleJobRow({
   onSwitch,
 }: ScheduleJobRowProps): ReactElement {
   const { t } = useTranslation();
+  const { hasRoomForTile } = useTextRoom();
   const prompt = t(job.isLastDoneUnknown ? 'schedule.lastDone.unknown' : 'schedule.lastDone.add');
   const lastDoneText = jobText.formatLastDone(lastDone) || (job.isRecurring ? prompt : '');
   const stateText = job.active ? lastDoneText : t('schedule.turnedOff');
   return (
     <SwitchRow
-      leading={<JobIcon job={job} tone={job.active ? 'primary' : 'neutral'} />}
+      leading={hasRoomForTile && <JobIcon job={job} tone={job.active ? 'primary' : 'neutral'} />}
       title={job.name}
       titleTone={job.active ? undefined : 'neutral'}
       subtitle={jobText.formatIntervals(job)}

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { getChecklistItems, getChecklistProgress } from '@/domain/storage/checklists';
 import { getSessionDates } from '@/domain/storageStatus';
+import { useTextRoom } from '@/hooks/common/useTextRoom';
 import { useStorageText } from '@/hooks/storage/useStorageText';
 import type { Bike, StorageSession } from '@/types/records';
 
@@ -22,13 +23,14 @@ export function CurrentPeriodCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useStorageText();
+  const { hasRoomForTile } = useTextRoom();
   const [isEditing, setIsEditing] = useState(false);
   const progress = getChecklistProgress(getChecklistItems('storage', bike), session.checklistState);
   return (
     <>
       <CardList>
         <ListRow
-          leading={<Icon name="checklist" tone="primary" />}
+          leading={hasRoomForTile && <Icon name="checklist" tone="primary" />}
           title={t('storage.checklist.storage.title')}
           value={t('storage.checklist.count', { ...progress })}
           onPress={() =>
@@ -36,7 +38,7 @@ export function CurrentPeriodCard({
           }
         />
         <ListRow
-          leading={<Icon name="event" tone="primary" />}
+          leading={hasRoomForTile && <Icon name="event" tone="primary" />}
           title={t('storage.period.since')}
           value={formatDay(getSessionDates(session).startDate)}
           onPress={() => setIsEditing(true)}

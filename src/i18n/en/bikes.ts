@@ -31,8 +31,10 @@ export const bikes = {
   scheduleNeedsMeterDetail: 'Choose Both under Meters to use it.',
   unmeasuredJobs_one: '1 job would never come due',
   unmeasuredJobs_other: '{{count}} jobs would never come due',
-  unmeasuredJobsDetail:
-    'Only the meter you are removing has an interval. After saving, edit or reset the schedule.',
+  unmeasuredJobsDetail_one:
+    "It counts only on the meter you're removing. After saving, edit or reset the schedule.",
+  unmeasuredJobsDetail_other:
+    "They count only on the meter you're removing. After saving, edit or reset the schedule.",
   unitChange: {
     label: 'What should happen to the numbers?',
     convert: 'Convert them',

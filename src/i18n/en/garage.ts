@@ -11,6 +11,7 @@ export const garage = {
     dueSoon_one: '{{count}} job due soon',
     dueSoon_other: '{{count}} jobs due soon',
     ok: 'All good. Go ride.',
+    stored: 'Resting in storage. No jobs due.',
   },
   empty: {
     title: 'Roll your bike in',
@@ -18,6 +19,7 @@ export const garage = {
     action: 'Add your first bike',
   },
   count: { overdue: '{{count}} overdue', due_soon: '{{count}} due soon', ok: '{{count}} OK' },
+  dueSoonShort: '{{count}} soon',
   card: {
     updateMeter: '{{value}}. Update the reading of {{name}}',
     inStorage: 'In storage',

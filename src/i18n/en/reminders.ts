@@ -7,13 +7,13 @@ export const reminders = {
     pushOnPhone: 'On your phone',
     pushOnWeb: 'In the Tappet phone app',
     email: 'Email',
-    footnote: 'Reminders come in the morning: once when a job is due soon, once when it’s overdue.',
-    allOff: 'You won’t get any reminders. What’s due still shows in your garage.',
+    footnote: "Reminders come in the morning: once when a job is due soon, once when it's overdue.",
+    allOff: "You won't get any reminders. What's due still shows in your garage.",
   },
   dueSoon: {
     title: 'A job is due soon',
-    footnote: 'Never before halfway through a job’s interval.',
-    hoursFootnote: 'By engine hours, it’s due soon for the last fifth of its interval.',
+    footnote: "Never before halfway through a job's interval.",
+    hoursFootnote: "By engine hours, it's due soon for the last fifth of its interval.",
   },
   soonDistance: {
     title: 'By distance',

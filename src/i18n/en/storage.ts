@@ -46,7 +46,7 @@ export const storage = {
     summary_other: '{{duration}} · {{count}} battery checks',
     startDate: 'Stored on',
     endDate: 'Back on the road',
-    endBeforeStart: 'This can’t be before the day it was stored.',
+    endBeforeStart: "This can't be before the day it was stored.",
     delete: 'Delete period',
     deleteTitle: 'Delete this storage period?',
     deleteMessage: 'Its battery checks and checklist progress go with it.',
@@ -97,7 +97,7 @@ export const storage = {
     },
     plugExhaust: {
       title: 'Plug the exhaust and intake',
-      detail: 'Once it’s cold. It keeps damp and mice out.',
+      detail: "Once it's cold. It keeps damp and mice out.",
     },
     cover: { title: 'Cover it', detail: 'Use a breathable cover, somewhere dry.' },
     uncover: {
@@ -128,7 +128,7 @@ export const storage = {
     },
     checkCoolant: {
       title: 'Check the coolant',
-      detail: 'Look at the level and hoses while it’s cold.',
+      detail: "Look at the level and hoses while it's cold.",
     },
     checkChain: { title: 'Check the chain', detail: 'Set the slack and lube it.' },
     checkBelt: { title: 'Check the drive belt', detail: 'Check the tension, and look for cracks.' },

@@ -1,12 +1,9 @@
 import { pressAlertButton, renderApp } from '@test/renderApp';
 import { findByKey } from '@test/schedules';
+import { pressButton, pressRadio } from '@test/screenActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const MT_07 = { Make: 'yamaha', Model: 'mt07', Year: '2021', Odometer: '25000' };
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
@@ -16,18 +13,18 @@ async function fillFields(textsByLabel) {
 
 async function openForm() {
   const app = await renderApp();
-  await press('button', 'Add your first bike');
+  await pressButton('Add your first bike');
   return app;
 }
 
 async function openReview(textsByLabel) {
   await fillFields(textsByLabel);
-  await press('button', 'Review schedule');
+  await pressButton('Review schedule');
   await screen.findByRole('heading', { name: 'Review schedule' });
 }
 
 async function addToGarage({ account }) {
-  await press('button', 'Add to garage');
+  await pressButton('Add to garage');
   await waitFor(async () => expect((await account.pullRecords()).jobs).toBeDefined());
   return account.pullRecords();
 }
@@ -51,12 +48,12 @@ test("saves the review's starting point, switches and edits", async () => {
   await openReview(MT_07);
   await screen.findByText('2021 · United States');
   fireEvent(screen.getByLabelText('Coolant'), 'valueChange', false);
-  await press('button', /^Engine oil/);
-  await press('radio', 'I know when');
+  await pressButton(/^Engine oil/);
+  await pressRadio('I know when');
   await fillFields({ 'Odometer then': '23000', 'Distance interval': '3000' });
-  await press('button', 'Done');
+  await pressButton('Done');
   await screen.findByText('Last done at 23,000 mi');
-  await press('radio', 'On schedule');
+  await pressRadio('On schedule');
 
   const { bikes, jobs } = await addToGarage(app);
 
@@ -69,13 +66,22 @@ test("saves the review's starting point, switches and edits", async () => {
   });
 });
 
+test('a bike of an electric make starts without engine oil', async () => {
+  await openForm();
+
+  await openReview({ Make: 'Zero', Model: 'SR/F', Year: '2022', Odometer: '0' });
+
+  expect(screen.getByRole('radio', { name: 'Electric' })).toBeChecked();
+  expect(screen.queryByText('Engine oil')).toBeNull();
+});
+
 test('asks for the market before it shows a schedule', async () => {
   await openForm();
   await openReview({ Make: 'Suzuki', Model: 'SV650', Year: '2022', Odometer: '0' });
   await screen.findByText('Where was your bike sold?');
   expect(screen.queryByText('Add to garage')).toBeNull();
 
-  await press('button', /^Outside Europe/);
+  await pressButton(/^Outside Europe/);
 
   expect(screen.getByRole('button', { name: /^Engine oil/ })).toHaveTextContent(/Every 4,000 mi/);
 });
@@ -85,7 +91,7 @@ test("offers another year's manual and applies it only when chosen", async () =>
   await openReview({ ...MT_07, Year: '2018' });
   expect(screen.getByText('General checklist')).toBeOnTheScreen();
 
-  await press('button', /2021 · United States/);
+  await pressButton(/2021 · United States/);
 
   expect(screen.getByText(/Your own copy has the last word/)).toBeOnTheScreen();
 });
@@ -105,10 +111,10 @@ test('Back from the review keeps the form, which then asks before it is discarde
   await openForm();
   await openReview(MT_07);
 
-  await press('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByLabelText('Model')).toHaveDisplayValue('mt07');
-  await press('button', 'Close');
+  await pressButton('Close');
   expect((await pressAlertButton('Keep editing')).title).toBe('Discard your changes?');
 });
 
@@ -116,7 +122,7 @@ test('shows each error beside its field', async () => {
   await openForm();
   await fillFields({ Make: 'Honda', Year: '2028' });
 
-  await press('button', 'Review schedule');
+  await pressButton('Review schedule');
 
   expect(await screen.findByText('Enter the model.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a year from 1900 to 2027.')).toBeOnTheScreen();

@@ -20,27 +20,33 @@ test('acceptance 2: a job last done 13 months ago is overdue without any riding'
   await openBike(buildOverdueByTimeBike());
 
   expect(screen.getByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
-  expect(screen.getByTestId('jobs-overdue')).toHaveTextContent(/Engine oil31 days overdue/);
+  expect(screen.getByTestId('job-overdue')).toHaveTextContent(/Engine oil31 days overdue/);
 });
 
 test('acceptance 3: a job due at 10,000 mi is due soon at 9,600 mi', async () => {
   await openBike(buildDueSoonByDistanceBike());
 
   expect(screen.getByRole('heading', { name: 'Due soon' })).toBeOnTheScreen();
-  expect(screen.getByTestId('jobs-due_soon')).toHaveTextContent(/Engine oilin 400 mi \/ 7 months/);
+  expect(screen.getByTestId('job-due_soon')).toHaveTextContent(/Engine oilin 400 mi \/ 7 months/);
 });
 
 test('a bike with both meters shows an hour job and a distance job', async () => {
   await openBike(buildTwoMeterBike());
 
-  expect(screen.getByTestId('jobs-overdue')).toHaveTextContent(/Engine oil1 h overdue/);
-  expect(screen.getByTestId('jobs-due_soon')).toHaveTextContent(/Tiresin 400 km/);
+  expect(screen.getByTestId('job-overdue')).toHaveTextContent(/Engine oil1 h overdue/);
+  expect(screen.getByTestId('job-due_soon')).toHaveTextContent(/Tiresin 400 km/);
 });
 
 test('forecasts the date of a job whose distance limit comes first', async () => {
   await openBike(buildDailyBike());
 
-  expect(screen.getByTestId('jobs-due_soon')).toHaveTextContent(/Air filteraround Jun 17/);
+  expect(screen.getByRole('button', { name: /^Air filter/ })).toHaveTextContent(/around Jun 17/);
+});
+
+test('renders only the first rows of a very long schedule', async () => {
+  await openBike(buildBikeChanges({ jobs: Array.from({ length: 200 }, () => ({})) }));
+
+  expect(screen.getAllByTestId('job-ok').length).toBeLessThan(50);
 });
 
 test('a swipe selects the next tab', async () => {

@@ -1,12 +1,9 @@
 import { createAccount } from '@test/accounts';
 import { buildBike, buildJob, buildOdometerReading, buildServiceLog } from '@test/builders';
 import { pressAlertButton, renderApp } from '@test/renderApp';
+import { pressButton, pressRadio } from '@test/screenActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openEditBike({ bikeOverrides = {}, jobOverrides = {}, isShared = false } = {}) {
   const bike = buildBike({ nickname: 'Daily', ...bikeOverrides });
@@ -21,7 +18,7 @@ async function openEditBike({ bikeOverrides = {}, jobOverrides = {}, isShared = 
     await account.client.post(`/bikes/${bikeId}/links`, { id: randomUUID(), hideCosts: true });
   }
   const app = await renderApp({ account, path: `/garage/${bikeId}` });
-  await press('button', 'Edit bike');
+  await pressButton('Edit bike');
   await screen.findByText('Save changes');
   return app;
 }
@@ -32,11 +29,11 @@ function waitForRecords({ account }, expected) {
 
 test('acceptance 12: switching to kilometers shows 6,000 mi as 9,656 km', async () => {
   const app = await openEditBike();
-  await press('radio', 'Kilometers');
+  await pressRadio('Kilometers');
 
-  await press('button', 'Save changes');
+  await pressButton('Save changes');
 
-  await press('button', /^Edit schedule/);
+  await pressButton(/^Edit schedule/);
   expect(await screen.findByText('Every 9,656 km or 12 months')).toBeOnTheScreen();
   await waitForRecords(app, {
     bikes: [{ unit: 'mi', displayUnit: 'km' }],
@@ -46,10 +43,10 @@ test('acceptance 12: switching to kilometers shows 6,000 mi as 9,656 km', async 
 
 test("relabeling keeps the readings and gives a job its schedule's figure in the new unit", async () => {
   const app = await openEditBike({ jobOverrides: { key: 'engine_oil', distanceInterval: 3000 } });
-  await press('radio', 'Kilometers');
-  await press('radio', /4,000 mi becomes 4,000 km/);
+  await pressRadio('Kilometers');
+  await pressRadio(/4,000 mi becomes 4,000 km/);
 
-  await press('button', 'Save changes');
+  await pressButton('Save changes');
 
   await waitForRecords(app, {
     bikes: [{ unit: 'km', displayUnit: 'km' }],
@@ -58,12 +55,25 @@ test("relabeling keeps the readings and gives a job its schedule's figure in the
   });
 });
 
+test("saving keeps another device's edit of a field that the rider did not touch", async () => {
+  const app = await openEditBike();
+  fireEvent.changeText(screen.getByLabelText('Nickname'), 'Commuter');
+  const [bike] = (await app.account.pullRecords()).bikes;
+  const updatedAt = new Date().toISOString();
+  await app.account.pushChanges({ bikes: [{ ...bike, year: 2022, updatedAt }] });
+  await screen.findByDisplayValue('2022');
+
+  await pressButton('Save changes');
+
+  await waitForRecords(app, { bikes: [{ nickname: 'Commuter', year: 2022 }] });
+});
+
 test('adding an hour meter records its first reading', async () => {
   const app = await openEditBike();
-  await press('radio', 'Both');
+  await pressRadio('Both');
   fireEvent.changeText(screen.getByLabelText('Engine hours'), '31.5');
 
-  await press('button', 'Save changes');
+  await pressButton('Save changes');
 
   await waitForRecords(app, {
     bikes: [{ meterType: 'both' }],
@@ -74,11 +84,11 @@ test('adding an hour meter records its first reading', async () => {
 test('the first odometer of an hour-only bike is stored in the chosen unit', async () => {
   const bike = buildBike({ meterType: 'hours', unit: 'mi' });
   const app = await renderApp({ changes: { bikes: [bike] }, path: `/garage/${bike.id}/edit` });
-  await press('radio', 'Odometer');
-  await press('radio', 'Kilometers');
+  await pressRadio('Odometer');
+  await pressRadio('Kilometers');
   fireEvent.changeText(screen.getByLabelText('Odometer'), '1200');
 
-  await press('button', 'Save changes');
+  await pressButton('Save changes');
 
   await waitForRecords(app, { bikes: [{ unit: 'km' }], odometerReadings: [{ odometer: 1200 }] });
 });
@@ -88,7 +98,7 @@ test.each([
   ['Archive, keep sharing', true],
 ])('"%s" archives the bike and leaves its link with active %s', async (answer, active) => {
   const app = await openEditBike({ isShared: true });
-  await press('button', /^Archive bike/);
+  await pressButton(/^Archive bike/);
 
   await pressAlertButton(answer);
 
@@ -98,7 +108,7 @@ test.each([
 test('offline, a bike whose links cannot be turned off is not archived', async () => {
   const app = await openEditBike({ isShared: true });
   await app.setOffline(true);
-  await press('button', /^Archive bike/);
+  await pressButton(/^Archive bike/);
 
   await pressAlertButton('Archive, stop sharing');
 
@@ -109,7 +119,7 @@ test('offline, a bike whose links cannot be turned off is not archived', async (
 test('restores an archived bike', async () => {
   const app = await openEditBike({ bikeOverrides: { archived: true } });
 
-  await press('button', /^Restore bike/);
+  await pressButton(/^Restore bike/);
 
   await waitForRecords(app, { bikes: [{ archived: false }] });
 });
@@ -117,7 +127,7 @@ test('restores an archived bike', async () => {
 test('deletes a bike after a confirmation that names what goes', async () => {
   await openEditBike({ isShared: true });
   fireEvent.changeText(screen.getByLabelText('Nickname'), 'Unsaved');
-  await press('button', /^Delete bike/);
+  await pressButton(/^Delete bike/);
 
   const { message } = await pressAlertButton('Delete');
 

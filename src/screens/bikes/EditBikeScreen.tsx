@@ -49,7 +49,7 @@ function EditBike({ bike }: { bike: Bike }): ReactElement {
           icon="warning"
           tone="due_soon"
           title={t('bikes.unmeasuredJobs', { count: unmeasuredJobCount })}
-          message={t('bikes.unmeasuredJobsDetail')}
+          message={t('bikes.unmeasuredJobsDetail', { count: unmeasuredJobCount })}
         />
       )}
       <BikeActions bike={bike} allowExit={form.allowExit} />

@@ -46,6 +46,12 @@ test('asks for the odometer 14 days after the last reading', async () => {
   expect(screen.getByText('Last reading 15 days ago')).toBeOnTheScreen();
 });
 
+test('does not invite a ride while every bike is in storage', async () => {
+  await renderApp({ changes: buildStoredBike() });
+
+  expect(await screen.findByText('Resting in storage. No jobs due.')).toBeOnTheScreen();
+});
+
 test('shows the battery check instead of the odometer check-in for a stored bike', async () => {
   await renderApp({ changes: buildStoredBike() });
 

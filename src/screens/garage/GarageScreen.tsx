@@ -28,11 +28,11 @@ function getSummary(t: TFunction, statuses: readonly BikeStatus[], bikeCount: nu
   if (bikeCount === 0) return t('garage.summary.empty');
   if (statuses.length === 0) return t('garage.summary.onlyArchived');
   const counts = countStatuses(statuses.flatMap((status) => status.activeJobs));
-  if (counts.overdue === 0) {
-    return counts.due_soon === 0
-      ? t('garage.summary.ok')
-      : t('garage.summary.dueSoon', { count: counts.due_soon });
+  if (counts.overdue === 0 && counts.due_soon === 0) {
+    const isAllStored = statuses.every((status) => status.openSession !== null);
+    return t(isAllStored ? 'garage.summary.stored' : 'garage.summary.ok');
   }
+  if (counts.overdue === 0) return t('garage.summary.dueSoon', { count: counts.due_soon });
   const overdue = t('garage.summary.overdue', { count: counts.overdue });
   if (counts.due_soon === 0) return overdue;
   return t('garage.summary.overdueAndSoon', { overdue, count: counts.due_soon });

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openFirstJob(changes) {
   await renderApp({ changes, path: `/garage/${changes.bikes[0].id}/jobs/${changes.jobs[0].id}` });
-  await screen.findByRole('button', { name: 'Log this job' });
+  await screen.findByRole('button', { name: 'Edit job' });
 }
 
 test('shows the intervals, due points, note, last done and history of a job', async () => {
@@ -26,6 +26,12 @@ test('names the baseline of a job without a record', async () => {
   await openFirstJob(buildBikeChanges({}));
 
   expect(screen.getByText('Counting from 4,000 mi · Jan 10, 2026')).toBeOnTheScreen();
+});
+
+test('does not offer to log a deactivated job, which Log Service leaves out', async () => {
+  await openFirstJob(buildBikeChanges({ jobs: [{ active: false }] }));
+
+  expect(screen.queryByRole('button', { name: 'Log this job' })).toBeNull();
 });
 
 test('turns a deactivated job back on', async () => {

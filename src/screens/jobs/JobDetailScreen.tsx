@@ -81,11 +81,13 @@ function JobDetail({ status, due }: { status: BikeStatus; due: JobDue }): ReactE
         />
       }
       footer={
-        <Button
-          icon="check"
-          label={t('jobs.detail.log')}
-          onPress={() => navigation.navigate('LogService', params)}
-        />
+        isListed(due) && (
+          <Button
+            icon="check"
+            label={t('jobs.detail.log')}
+            onPress={() => navigation.navigate('LogService', params)}
+          />
+        )
       }
     >
       <FlatList

@@ -62,6 +62,19 @@ test('a new name keeps the intervals that the form converts or hides', async () 
   await waitForServerJob(account, { name: 'Oil', distanceInterval: 6000, hourInterval: 15 });
 });
 
+test("a new name keeps another device's new interval", async () => {
+  const changes = buildBikeChanges({});
+  const account = await openEditor(changes);
+  fillFields({ Name: 'Oil' });
+  const updatedAt = new Date().toISOString();
+  await account.pushChanges({ jobs: [{ ...changes.jobs[0], distanceInterval: 3000, updatedAt }] });
+  await screen.findByDisplayValue('3000');
+
+  saveJob();
+
+  await waitForServerJob(account, { name: 'Oil', distanceInterval: 3000 });
+});
+
 test('refuses a last-done odometer above the current one', async () => {
   await openEditor(buildBikeChanges({}));
 

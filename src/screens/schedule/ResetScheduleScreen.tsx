@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { ResetPreview } from '@/components/schedule/ResetPreview';
@@ -8,7 +9,6 @@ import { SourcePicker } from '@/components/schedule/SourcePicker';
 import { StartingPointPicker } from '@/components/schedule/StartingPointPicker';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { getBikeName } from '@/domain/bikes';
 import { useRecord } from '@/hooks/data/useRecord';
 import { useScheduleReset } from '@/hooks/schedule/useScheduleReset';
@@ -32,15 +32,11 @@ function ResetSchedule({ bike }: { bike: Bike }): ReactElement {
       header={<ScreenHeader exitIcon="close" title={title} subtitle={getBikeName(bike)} />}
       footer={
         hasSchedule && (
-          <>
-            <Text variant="detail" tone="neutral" isCentered>
-              {t('schedule.reset.promise')}
-            </Text>
-            <Button label={t('schedule.reset.action')} isLoading={isSaving} onPress={save} />
-          </>
+          <Button label={t('schedule.reset.action')} isLoading={isSaving} onPress={save} />
         )
       }
     >
+      <Banner icon="check-circle" tone="ok" title={t('schedule.reset.promise')} />
       <SourcePicker selection={selection} choices={choices} onChange={changeChoices} />
       {hasSchedule && isUsed && reset.addedJobs.length > 0 && (
         <StartingPointPicker

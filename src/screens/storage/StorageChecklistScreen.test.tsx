@@ -9,12 +9,9 @@ import {
 } from '@test/mocks/expoNotifications';
 import { buildStoredGarage, pushPreferences, runReminderJob } from '@test/reminders';
 import { pressAlertButton, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 
 afterEach(resetNotificationCenter);
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('acceptance 7: storage queues a battery reminder and no odometer check-in, while time counts', async () => {
   const bike = buildBike();
@@ -44,6 +41,22 @@ test('acceptance 7: storage queues a battery reminder and no odometer check-in, 
   const [{ text }] = await runReminderJob(account, '2026-07-13');
   expect(text).toContain('Check the battery');
   expect(text + JSON.stringify(getScheduledNotifications())).not.toContain('odometer');
+});
+
+test('a double tap on Start storage opens one period', async () => {
+  const bike = buildBike();
+  const app = await renderApp({
+    changes: { bikes: [bike] },
+    path: `/garage/${bike.id}?tab=storage`,
+  });
+  const button = await screen.findByRole('button', { name: 'Start storage' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await waitFor(async () =>
+    expect((await app.account.pullRecords()).storageSessions).toHaveLength(1),
+  );
 });
 
 test('items checked in quick succession all survive a restart', async () => {
