@@ -24,8 +24,6 @@ export async function buildWeb({ isFast }: { isFast: boolean }): Promise<void> {
   await generateSW({
     globDirectory: WEB_DIRECTORY,
     globPatterns: ['**/*.{html,js,ttf,ico}'],
-    // The default would skip the icon font, which Expo exports under assets/node_modules.
-    globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: SERVER_PAGES,

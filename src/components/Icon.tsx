@@ -1,11 +1,16 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactElement } from 'react';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import type { Tone } from '@/theme/colors';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+import glyphMap from '../../assets/TappetIcons.json';
+
+/** To use another Material icon, write its name in the code and run `npm run generate:icons`. */
+export type IconName = keyof typeof glyphMap;
+
+const Glyph = createIconSet(glyphMap, 'TappetIcons', require('../../assets/TappetIcons.ttf'));
 
 interface IconProps {
   name: IconName;
@@ -15,11 +20,16 @@ interface IconProps {
 }
 
 /** A decorative icon. Its fixed box keeps the layout still while the font loads. */
-export function Icon({ name, size = 24, tone = 'neutral', color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  tone = 'neutral',
+  color,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={color ?? colors.tones[tone].text} />
+      <Glyph name={name} size={size} color={color ?? colors.tones[tone].text} />
     </View>
   );
-}
+});
