@@ -5,6 +5,7 @@ import { type AxiosInstance, create as createClient } from 'axios';
 import type { Schemas } from '../src/types/records';
 
 type Changes = Schemas['Changes'];
+type RecordLists = Record<string, object[]>;
 
 /** The device's date in every test that does not set another. */
 export const TODAY = '2026-06-12';
@@ -40,15 +41,15 @@ export async function getSignInCode(email: string): Promise<string> {
   return (await getMessages(email)).at(-1).text.match(/\b\d{6}\b/)[0];
 }
 
-function splitChanges(changes: Changes) {
+function splitChanges(changes: RecordLists) {
   const entities = [...new Set([...ENTITY_ORDER, ...Object.keys(changes)])];
   const entries = entities.flatMap((entity) =>
     (changes[entity] ?? []).map((record) => ({ entity, record })),
   );
-  const batches = [];
+  const batches: RecordLists[] = [];
   entries.forEach(({ entity, record }, index) => {
-    if (index % PUSH_LIMIT === 0) batches.push({});
-    (batches.at(-1)[entity] ??= []).push(record);
+    const batch = (batches[Math.floor(index / PUSH_LIMIT)] ??= {});
+    (batch[entity] ??= []).push(record);
   });
   return batches;
 }
@@ -65,14 +66,16 @@ export async function createAccount(changes: Changes = {}): Promise<TestAccount>
   async function pushChanges(newChanges: Changes) {
     for (const batch of splitChanges(newChanges)) {
       const { data } = await client.post('/sync', { changes: batch });
-      const rejection = data.results.find(({ status }) => status === 'rejected');
+      const rejection = data.results.find(
+        ({ status }: { status: string }) => status === 'rejected',
+      );
       if (rejection) throw new Error(`The server rejected a record: ${JSON.stringify(rejection)}`);
     }
   }
 
   async function pullRecords() {
-    const records = {};
-    let page = { hasMore: true, cursor: undefined, changes: {} };
+    const records: RecordLists = {};
+    let page = { hasMore: true, cursor: undefined, changes: {} as RecordLists };
     while (page.hasMore) {
       page = (await client.get('/sync', { params: { since: page.cursor } })).data;
       for (const [entity, list] of Object.entries(page.changes)) {
