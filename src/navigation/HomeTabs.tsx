@@ -18,6 +18,7 @@ import { typography } from '@/theme/tokens';
 import type { HomeTabParamList } from '@/types/navigation';
 
 import { createDeferredScreen, loadDeferredScreens } from './createDeferredScreen';
+import { renderScreenLayout } from './ScreenLayout';
 
 const TAB_BAR_HEIGHT = 58;
 const SIDEBAR_WIDTH = 220;
@@ -63,6 +64,7 @@ export function HomeTabs(): ReactElement {
   return (
     <>
       <Tabs.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{
           ...layoutOptions,
           headerShown: false,

@@ -15,6 +15,7 @@ import { createDeferredScreen } from './createDeferredScreen';
 import { HomeTabs } from './HomeTabs';
 import { createSignedInLinking, createSignedOutLinking } from './linking';
 import { STACK_ROUTES, type StackRoute, type StackRouteName } from './routes';
+import { renderScreenLayout } from './ScreenLayout';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { useRequestedLink } from './useRequestedLink';
 
@@ -37,6 +38,7 @@ const stackScreens = (Object.keys(STACK_ROUTES) as StackRouteName[]).map((name) 
     key={name}
     name={name}
     component={createDeferredScreen(`${name}Screen`)}
+    layout={renderScreenLayout}
     options={PRESENTATION_OPTIONS[STACK_ROUTES[name].presentation]}
   />
 ));

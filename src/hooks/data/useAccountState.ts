@@ -1,8 +1,7 @@
-import { useStore } from 'zustand';
-
 import { useAccount } from '@/context/AccountContext';
+import { useDeferrableStore } from '@/context/DeferredUpdatesContext';
 import type { AccountState } from '@/store/accountState';
 
 export function useAccountState<Value>(selectValue: (state: AccountState) => Value): Value {
-  return useStore(useAccount().store.state, selectValue);
+  return useDeferrableStore(useAccount().store.state, selectValue);
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { useAccount } from '@/context/AccountContext';
+import { useDeferrableStore } from '@/context/DeferredUpdatesContext';
 import type { SyncActivity } from '@/services/sync/syncEngine';
 import type { AccountState } from '@/store/accountState';
 
@@ -17,7 +17,7 @@ export type SyncStatus = SyncActivity &
   };
 
 export function useSyncStatus(): SyncStatus {
-  const activity = useStore(useAccount().engine.activity);
+  const activity = useDeferrableStore(useAccount().engine.activity, (state) => state);
   const pendingCount = useAccountState((state) => state.pendingCount);
   const rejectedChanges = useAccountState((state) => state.rejectedChanges);
   const lastSyncedAt = useAccountState(({ snapshot }) => snapshot.metadata.lastSyncedAt);

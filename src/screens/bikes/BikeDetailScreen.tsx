@@ -14,6 +14,7 @@ import { RepairsTab } from '@/components/repairs/RepairsTab';
 import { Screen } from '@/components/Screen';
 import { StorageTab } from '@/components/storage/StorageTab';
 import { TabStrip } from '@/components/TabStrip';
+import { DeferredUpdates } from '@/context/DeferredUpdatesContext';
 import { useBikeStatus } from '@/hooks/bikes/useBikeStatus';
 import { useIsWideWindow } from '@/hooks/common/useIsWideWindow';
 import { useRecord } from '@/hooks/data/useRecord';
@@ -49,7 +50,13 @@ function BikeDetail({ bike, tab, onTabChange }: BikeDetailProps): ReactElement {
 
   function renderTab(index: number): ReactElement | undefined {
     const Content = TABS[index]?.Content;
-    return Content && <Content bike={bike} />;
+    return (
+      Content && (
+        <DeferredUpdates isHidden={index !== selectedIndex}>
+          <Content bike={bike} />
+        </DeferredUpdates>
+      )
+    );
   }
 
   return (
