@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -55,7 +55,12 @@ function useMeterCaption({ bike, meters, openSession }: BikeStatus): string {
   return t('garage.bike.updatedAgo', { duration: formatDuration(dayCount) });
 }
 
-export function BikeHeader({ status }: { status: BikeStatus }): ReactElement {
+/** Memoized, so that changing the tab does not render it again. */
+export const BikeHeader = memo(function BikeHeader({
+  status,
+}: {
+  status: BikeStatus;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -119,7 +124,7 @@ export function BikeHeader({ status }: { status: BikeStatus }): ReactElement {
       <SyncIndicator />
     </GradientHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { marginRight: -spacing.sm },

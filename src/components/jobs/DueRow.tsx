@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,7 +37,11 @@ function CaptionedLine(props: { caption: string | null; children: ReactNode }): 
   );
 }
 
-export function DueRow({ due, forecastDate, jobText }: DueRowProps): ReactElement {
+export const DueRow = memo(function DueRow({
+  due,
+  forecastDate,
+  jobText,
+}: DueRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isNarrow, hasRoomForTile } = useTextRoom();
@@ -85,7 +89,7 @@ export function DueRow({ due, forecastDate, jobText }: DueRowProps): ReactElemen
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
@@ -14,6 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { NotificationPermissionBanner } from '@/components/reminders/NotificationPermissionBanner';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
 import { FirstSyncFailure } from '@/components/sync/FirstSyncFailure';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useTheme } from '@/context/ThemeContext';
@@ -49,7 +50,8 @@ function FirstSyncScreen({ hasFailed }: { hasFailed: boolean }): ReactElement {
   );
 }
 
-function BikeListScreen(): ReactElement {
+// Memoized, so that the start and the end of each sync do not render it.
+const BikeListScreen = memo(function BikeListScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -88,16 +90,24 @@ function BikeListScreen(): ReactElement {
     />
   );
 
+  const archivedBikes = <ArchivedBikes bikes={bikes.filter((bike) => bike.archived)} />;
+
   return (
     <Screen header={header} isScrollable={false}>
-      <ScrollContent width="wide" refreshControl={refreshControl}>
-        {checkInStatus && <OdometerCheckInBanner status={checkInStatus} />}
-        {hasActiveBikes ? (
-          <>
-            <BikeGrid statuses={statuses} />
-            <NotificationPermissionBanner />
-          </>
-        ) : (
+      {hasActiveBikes ? (
+        <BikeGrid
+          statuses={statuses}
+          header={checkInStatus ? <OdometerCheckInBanner status={checkInStatus} /> : null}
+          footer={
+            <Column>
+              <NotificationPermissionBanner />
+              {archivedBikes}
+            </Column>
+          }
+          refreshControl={refreshControl}
+        />
+      ) : (
+        <ScrollContent width="wide" refreshControl={refreshControl}>
           <EmptyState
             icon="two-wheeler"
             title={t('garage.empty.title')}
@@ -109,12 +119,12 @@ function BikeListScreen(): ReactElement {
               onPress={addBike}
             />
           </EmptyState>
-        )}
-        <ArchivedBikes bikes={bikes.filter((bike) => bike.archived)} />
-      </ScrollContent>
+          {archivedBikes}
+        </ScrollContent>
+      )}
     </Screen>
   );
-}
+});
 
 export function GarageScreen(): ReactElement {
   const { hasCompletedFirstSync, hasFailed, isOffline } = useSyncStatus();
