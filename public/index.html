@@ -23,9 +23,43 @@
       #root {
         display: flex;
       }
+      /* Shown until the script has loaded and rendered. */
+      #root:empty {
+        flex-direction: column;
+        align-items: center;
+        justify-content: center;
+        gap: 16px;
+        color: #0077b6;
+      }
+      #root:empty::before {
+        content: 'Tappet';
+        font:
+          700 32px system-ui,
+          sans-serif;
+      }
+      #root:empty::after {
+        content: '';
+        width: 64px;
+        height: 4px;
+        border-radius: 2px;
+        background: currentColor;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        #root:empty::after {
+          animation: pulse 0.7s ease-in-out infinite alternate;
+        }
+      }
+      @keyframes pulse {
+        from {
+          transform: scaleX(0.2);
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1220;
+        }
+        #root:empty {
+          color: #7dd3fc;
         }
       }
     </style>

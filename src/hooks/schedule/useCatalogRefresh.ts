@@ -11,6 +11,8 @@ export function useCatalogRefresh(): void {
   const isCurrent = useRef(Promise.resolve(false));
 
   useEffect(() => {
+    // The first sync needs the bandwidth more.
+    if (lastSyncedAt === null) return;
     isCurrent.current = isCurrent.current.then(
       (hasRefreshed) => hasRefreshed || scheduleCatalog.refresh(client),
     );
