@@ -86,9 +86,11 @@ function updateEntityIndex(
 /** The entries of `table` that `otherTable` lacks or has in another version. */
 function listDifferentEntries(table: Table, otherTable: Table): Entry[] {
   if (table === otherTable) return [];
-  return [...table.entries.values()].filter(
-    (entry) => otherTable.entries.get(entry.record.id) !== entry,
-  );
+  // Segments are immutable, so one that both tables hold has no different entry.
+  return [...table.segments]
+    .filter(([name, segment]) => otherTable.segments.get(name) !== segment)
+    .flatMap(([, { entries }]) => entries ?? [])
+    .filter((entry) => otherTable.entries.get(entry.record.id) !== entry);
 }
 
 function listAffectedEntries(previous: Snapshot, next: Snapshot): Entry[] {

@@ -88,10 +88,12 @@ export function updateTable(
   const segments = new Map(table.segments);
   const unstoredEntries: Entry[] = [];
   discardedSegments.forEach((name) => segments.delete(name));
+  // Most updates only add records, and need not search the segments for older versions.
+  const replacesEntries = [...changes.keys()].some((id) => table.entries.has(id));
   for (const [name, { entries, length }] of table.segments) {
     if (!entries) continue;
     const isSparse = shouldCompact && length < MAXIMUM_SEGMENT_LENGTH / 2;
-    if (isSparse || entries.some(({ record }) => changes.has(record.id))) {
+    if (isSparse || (replacesEntries && entries.some(({ record }) => changes.has(record.id)))) {
       segments.delete(name);
       unstoredEntries.push(...entries.filter(({ record }) => !changes.has(record.id)));
     }
