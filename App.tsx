@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogProvider } from '@/components/DialogProvider';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
+import { LocaleProvider } from '@/context/LocaleContext';
 import { ServicesProvider } from '@/context/ServicesContext';
 import { SessionProvider } from '@/context/SessionContext';
 import { ThemeProvider } from '@/context/ThemeContext';
@@ -21,11 +22,13 @@ export function createApp(services: AppServices): () => ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
             <ErrorBoundary>
-              <DialogProvider>
-                <SessionProvider>
-                  <RootNavigator />
-                </SessionProvider>
-              </DialogProvider>
+              <LocaleProvider>
+                <DialogProvider>
+                  <SessionProvider>
+                    <RootNavigator />
+                  </SessionProvider>
+                </DialogProvider>
+              </LocaleProvider>
               <ToastHost />
             </ErrorBoundary>
           </ThemeProvider>

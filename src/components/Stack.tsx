@@ -8,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'lg', style, ...props }: StackProps): ReactElement {
-  return <View {...props} style={[{ gap: spacing[gap] }, style]} />;
+  return <View {...props} style={[gapStyles[gap], style]} />;
 }
 
 export function Row({
@@ -18,12 +18,13 @@ export function Row({
   ...props
 }: StackProps & { isWrapping?: boolean }): ReactElement {
   return (
-    <View
-      {...props}
-      style={[styles.row, isWrapping && styles.wrapping, { gap: spacing[gap] }, style]}
-    />
+    <View {...props} style={[styles.row, isWrapping && styles.wrapping, gapStyles[gap], style]} />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

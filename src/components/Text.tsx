@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
 import type { Tone } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 import { type TextVariant, typography } from '@/theme/tokens';
 
 export interface TextProps extends NativeTextProps {
@@ -22,22 +22,26 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  const textColor = color ?? (tone ? colors.tones[tone].text : colors.text);
+  const toneStyles = useToneStyles();
+  const colorStyle = color ? { color } : toneStyles[tone ?? 'none'];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[
-        styles.text,
-        styles[variant],
-        { color: textColor },
-        isCentered && styles.centered,
-        style,
-      ]}
+      style={[styles.text, styles[variant], colorStyle, isCentered && styles.centered, style]}
     />
   );
 }
+
+// On the web, a style sheet's entry is compiled once, and an inline style on every render.
+const useToneStyles = createThemedStyles(({ text, tones }) => ({
+  none: { color: text },
+  primary: { color: tones.primary.text },
+  neutral: { color: tones.neutral.text },
+  overdue: { color: tones.overdue.text },
+  due_soon: { color: tones.due_soon.text },
+  ok: { color: tones.ok.text },
+}));
 
 const styles = StyleSheet.create({
   ...typography,

@@ -67,7 +67,15 @@ function estimateUsageRate(
   const readingAgeDays = countRidingDays({ startDate: lastReadingDate, endDate: today }, periods);
   if (readingAgeDays > MAXIMUM_READING_AGE_DAYS) return null;
 
-  const samples = records.flatMap((record) => {
+  // Comparing strings excludes most of a long history before any date is parsed.
+  const storedDayCount = periods.reduce(
+    (sum, { startDate, endDate }) => sum + Math.max(0, countDaysBetween(startDate, endDate)),
+    0,
+  );
+  const earliestDate = addCalendarDays(lastReadingDate, -MAXIMUM_SPAN_DAYS - storedDayCount);
+  const recentRecords = records.filter(({ date }) => date >= earliestDate);
+
+  const samples = recentRecords.flatMap((record) => {
     const dashValue = record[METER_FIELDS[meter].value];
     if (dashValue === null) return [];
     const spanDays = countRidingDays({ startDate: record.date, endDate: lastReadingDate }, periods);

@@ -64,10 +64,15 @@ function sumAmounts(expenses: readonly Money[]): string {
 
 function sumByMonth(expenses: readonly Expense[], today: CalendarDate): MonthlyCost[] {
   const currentMonth = `${today.slice(0, 7)}-01`;
+  const firstMonth = addCalendarMonths(currentMonth, 1 - CHART_MONTH_COUNT);
+  const recentExpenses = expenses.filter(({ date }) => date !== null && date >= firstMonth);
   return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => {
-    const month = addCalendarMonths(currentMonth, index + 1 - CHART_MONTH_COUNT);
+    const month = addCalendarMonths(firstMonth, index);
     const prefix = month.slice(0, 7);
-    return { month, amount: sumAmounts(expenses.filter(({ date }) => date?.startsWith(prefix))) };
+    return {
+      month,
+      amount: sumAmounts(recentExpenses.filter(({ date }) => date?.startsWith(prefix))),
+    };
   });
 }
 

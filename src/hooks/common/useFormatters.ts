@@ -1,7 +1,6 @@
-import { useLocales } from 'expo-localization';
-
+import { useLanguageTag } from '@/context/LocaleContext';
 import { type Formatters, getFormatters } from '@/i18n/formatters';
 
 export function useFormatters(): Formatters {
-  return getFormatters(useLocales()[0].languageTag);
+  return getFormatters(useLanguageTag());
 }

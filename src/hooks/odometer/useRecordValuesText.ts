@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  type BikeMeters,
   buildBikeMeters,
   getTrackedMeters,
   METER_FIELDS,
@@ -10,15 +10,22 @@ import {
 } from '@/domain/odometer';
 import { useBikeRecords } from '@/hooks/data/useBikeRecords';
 import { useJobText } from '@/hooks/jobs/useJobText';
-import type { Bike } from '@/types/records';
+import type { Bike, OdometerReading } from '@/types/records';
+
+const metersByReadings = new WeakMap<readonly OdometerReading[], BikeMeters>();
+
+/** Totals depend only on the replacements, which are readings. All rows share one result. */
+function getCachedMeters(readings: readonly OdometerReading[]): BikeMeters {
+  const meters = metersByReadings.get(readings) ?? buildBikeMeters(readings, []);
+  metersByReadings.set(readings, meters);
+  return meters;
+}
 
 /** Returns what the dash showed at `record`, per meter, with the total where the two differ. */
 export function useRecordValuesText(bike: Bike, record: MeterRecord): string[] {
   const { t } = useTranslation();
   const { formatMeterValue } = useJobText(bike);
-  const readings = useBikeRecords('odometerReadings', bike.id);
-  // Totals depend only on the replacements, which are readings.
-  const meters = useMemo(() => buildBikeMeters(readings, []), [readings]);
+  const meters = getCachedMeters(useBikeRecords('odometerReadings', bike.id));
 
   return getTrackedMeters(bike).flatMap((meter) => {
     const dashValue = record[METER_FIELDS[meter].value];
