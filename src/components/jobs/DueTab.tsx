@@ -22,8 +22,8 @@ import type { Bike } from '@/types/records';
 import { DueRow } from './DueRow';
 import { PlanningLinks } from './PlanningLinks';
 
-/** A usual schedule renders in one pass. Only a longer one is virtualized. */
-const INITIAL_ITEM_COUNT = 32;
+/** Eight rows fill a phone's first frame. The list also counts each section's title and end. */
+const INITIAL_ITEM_COUNT = 13;
 
 export function DueTab({ bike }: { bike: Bike }): ReactElement {
   const { t } = useTranslation();
