@@ -13,3 +13,9 @@ export function sumByCurrency(values: readonly Money[]): Money[] {
     .sort(([, first], [, second]) => second.valueCount - first.valueCount)
     .map(([currency, { sum }]) => ({ amount: sum.toFixed(), currency }));
 }
+
+/** The sum is blank only when both amounts are. */
+export function addAmounts(first: string | null, second: string | null): string | null {
+  if (first === null || second === null) return first ?? second;
+  return new Big(first).plus(second).toFixed();
+}

@@ -51,11 +51,15 @@ export function ColumnsSheet({ review, onClose }: ColumnsSheetProps): ReactEleme
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <View>
-        {listEditableFields(target.bike).map((field) => (
+        {listEditableFields(target.bike, table).map((field) => (
           <ListRow
             key={field}
             title={t(`importing.columns.field.${field}`)}
-            value={getLabel(mapping[field])}
+            value={
+              field === 'work' && plan.settings.checklist.size > 0
+                ? t('importing.columns.checklist')
+                : getLabel(mapping[field])
+            }
             onPress={() => setOpenField(field)}
           />
         ))}

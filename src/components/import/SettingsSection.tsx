@@ -37,6 +37,7 @@ export function SettingsSection({ review, onEditColumns }: SettingsSectionProps)
 
   const unusedNames = columns
     .filter(({ columnIndex }) => !Object.values(settings.mapping).includes(columnIndex))
+    .filter(({ columnIndex }) => !settings.checklist.has(columnIndex))
     .map(({ columnIndex }) => getColumnName(table.headers, columnIndex));
   const names = truncateText(unusedNames.join(', '), MAX_COLUMN_LIST_LENGTH);
   const assumedText = t('importing.settings.assumed');

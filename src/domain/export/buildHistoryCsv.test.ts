@@ -119,6 +119,23 @@ describe('export, then import', () => {
     expect(logs).toMatchObject([{ jobIds: [], title: 'Engine oil' }]);
   });
 
+  it('splits the name of a job that the new bike has as two jobs', async () => {
+    const sourceJob = buildJob({ name: 'Engine oil and filter' });
+    const csv = exportCsv({ jobs: [sourceJob], logs: [{ ...log, jobIds: [sourceJob.id] }] });
+    const targetJobs = ['Engine oil', 'Oil filter'].map((name) => buildJob({ name }));
+
+    const { logs } = await importCsv(csv, buildImportTarget({ jobs: targetJobs }));
+
+    expect(logs).toMatchObject([{ jobIds: targetJobs.map((job) => job.id), title: '' }]);
+  });
+
+  it('adds nothing on its return from a bike that lacks the job', async () => {
+    const source = { ...emptyTarget, ...history };
+    const otherBike = await importCsv(exportCsv(source), buildImportTarget({ bike }));
+
+    expect((await planCsv(exportCsv(otherBike), source)).entries).toEqual([]);
+  });
+
   it('adds nothing to the same bike, even after edits and without private notes', async () => {
     const csv = exportCsv({ ...emptyTarget, ...history }, false);
     const editedTarget = { ...emptyTarget, ...history, logs: [{ ...log, cost: '9' }] };

@@ -1,6 +1,6 @@
-import type { BikeHistory } from '../export/csvFormat';
+import { getLogTitle, indexJobNames, type JobNames } from '../history/logText';
 import { createFingerprint, splitFingerprints } from './fingerprint';
-import type { ImportEntry, ReadingEntry, RepairEntry, ServiceEntry } from './types';
+import type { ImportEntry, ImportTarget, ReadingEntry, RepairEntry, ServiceEntry } from './types';
 
 interface StoredRecord {
   id: string;
@@ -17,10 +17,11 @@ function toAmountKey(amount: string | null): number | null {
   return amount === null ? null : Number(amount);
 }
 
-function getServiceKey(log: ServiceEntry['content']): string {
-  const { date, odometer, engineHours, cost, title, jobIds } = log;
-  const values = [date, odometer, engineHours, toAmountKey(cost), title, [...jobIds].sort()];
-  return `service${JSON.stringify(values)}`;
+/** A job counts by its name, which is part of the title on a bike that lacks the job. */
+function getServiceKey(log: ServiceEntry['content'], jobNames: JobNames): string {
+  const { date, odometer, engineHours, cost } = log;
+  const work = getLogTitle(log, jobNames).split(', ').sort();
+  return `service${JSON.stringify([date, odometer, engineHours, toAmountKey(cost), work])}`;
 }
 
 function getReadingKey(reading: ReadingEntry['content']): string {
@@ -34,8 +35,8 @@ function getRepairKey(repair: RepairEntry['content']): string {
   return `repair${JSON.stringify([kind, title, status, completedDate, toAmountKey(actualCost)])}`;
 }
 
-function getContentKey(entry: ImportEntry): string {
-  if (entry.entity === 'serviceLogs') return getServiceKey(entry.content);
+function getContentKey(entry: ImportEntry, jobNames: JobNames): string {
+  if (entry.entity === 'serviceLogs') return getServiceKey(entry.content, jobNames);
   return entry.entity === 'repairItems'
     ? getRepairKey(entry.content)
     : getReadingKey(entry.content);
@@ -49,10 +50,12 @@ export class DuplicateFinder {
   private readonly unclaimedIds = new Set<string>();
   private readonly logIdsByFingerprint = new Map<string, string[]>();
   private readonly recordsByContent = new Map<string, StoredRecord[]>();
+  private readonly jobNames: JobNames;
 
-  constructor({ logs, readings, repairs }: BikeHistory) {
+  constructor({ jobs, logs, readings, repairs }: ImportTarget) {
+    this.jobNames = indexJobNames(jobs);
     for (const log of logs) {
-      this.addRecord(log, getServiceKey(log));
+      this.addRecord(log, getServiceKey(log, this.jobNames));
       // The fingerprint of a row in Tappet's own file is that of its id.
       const fingerprints = [
         createFingerprint([log.id]),
@@ -81,7 +84,7 @@ export class DuplicateFinder {
   claimByContent(entry: ImportEntry): string | undefined {
     const notes = 'notes' in entry.content ? entry.content.notes : '';
     const record = this.recordsByContent
-      .get(getContentKey(entry))
+      .get(getContentKey(entry, this.jobNames))
       ?.find((stored) => this.unclaimedIds.has(stored.id) && (!notes || notes === stored.notes));
     if (record) this.unclaimedIds.delete(record.id);
     return record?.id;

@@ -10,6 +10,7 @@ const EDITABLE_FIELDS = [
   'odometer',
   'engineHours',
   'cost',
+  'laborCost',
   'place',
   'notes',
   'unit',
@@ -25,8 +26,9 @@ export interface SourceColumn {
   example: string;
 }
 
-export function listEditableFields(bike: Bike): EditableField[] {
+export function listEditableFields(bike: Bike, { format }: SourceTable): EditableField[] {
   return EDITABLE_FIELDS.filter((field) => {
+    if (field === 'laborCost') return format === 'spreadsheet';
     if (field === 'engineHours') return tracksHours(bike);
     return field === 'odometer' || field === 'unit' ? tracksDistance(bike) : true;
   });

@@ -1,6 +1,5 @@
-import { Big } from 'big.js';
-
 import { LIMITS } from '../limits';
+import { addAmounts } from '../money';
 import { MAX_FINGERPRINT_COUNT } from './fingerprint';
 import { getCell } from './headers';
 import { getJobIds } from './readService';
@@ -8,11 +7,6 @@ import type { ColumnMapping, ImportEntry, ServiceEntry } from './types';
 
 function joinDistinct(first: string, second: string, separator: string): string {
   return [...new Set([first, second])].filter(Boolean).join(separator);
-}
-
-function addCosts(first: string | null, second: string | null): string | null {
-  if (first === null || second === null) return first ?? second;
-  return new Big(first).plus(second).toFixed();
 }
 
 /** Returns null when one log cannot hold both entries. */
@@ -24,7 +18,7 @@ function mergeEntries(visit: ServiceEntry, entry: ServiceEntry): ServiceEntry | 
     ...(hasPlace ? visit.content : entry.content),
     jobIds: getJobIds(workItems),
     title: joinDistinct(visit.content.title, entry.content.title, ', '),
-    cost: addCosts(visit.content.cost, entry.content.cost),
+    cost: addAmounts(visit.content.cost, entry.content.cost),
     notes: joinDistinct(visit.content.notes, entry.content.notes, '\n'),
   };
   const isValid =

@@ -65,7 +65,7 @@ export function readService(reader: CellReader, context: ServiceContext): Servic
   const date = reader.readDate() ?? '';
   const odometer = reader.readDistance('odometer');
   const engineHours = reader.readHours('engineHours');
-  const cost = reader.readAmount('cost');
+  const cost = reader.readCost();
   const { workItems, title } = readWork(reader, context);
   const notes = reader.readText('notes', LIMITS.noteLength);
 

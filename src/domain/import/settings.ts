@@ -29,6 +29,8 @@ export type ImportQuestion = 'columns' | 'vehicle' | 'dateOrder' | 'decimalSepar
 /** How the file is read: the rider's corrections, else what the file shows, else a default. */
 export interface ImportSettings {
   mapping: ColumnMapping;
+  /** The headers of the checklist columns, by index. Empty when one column describes the work. */
+  checklist: ReadonlyMap<number, string>;
   vehicles: string[];
   vehicle: string | null;
   /** The first unit that the file names. A cell that names another one keeps it. */
@@ -57,6 +59,11 @@ function adaptMapping({ format, headers, mapping, unit }: SourceTable, bike: Bik
   const engineHours =
     mapping.engineHours ?? (namesUnit === undefined ? mapping.odometer : undefined);
   return { ...mapping, odometer: undefined, engineHours };
+}
+
+function getChecklist(table: SourceTable, mapping: ColumnMapping): Map<number, string> {
+  const columnIndexes = mapping.work === undefined ? (table.checklistColumns ?? []) : [];
+  return new Map(columnIndexes.map((index) => [index, getCell(table.headers, index)]));
 }
 
 function findFirst<Value>(
@@ -104,7 +111,8 @@ const TAPPET_SEPARATORS = {
 
 function findQuestion(settings: Omit<ImportSettings, 'question'>): ImportQuestion | null {
   const { date, work, jobs, notes } = settings.mapping;
-  if (date === undefined || (work ?? jobs ?? notes) === undefined) return 'columns';
+  const hasWork = (work ?? jobs ?? notes) !== undefined || settings.checklist.size > 0;
+  if (date === undefined || !hasWork) return 'columns';
   if (settings.vehicles.length > 1 && settings.vehicle === null) return 'vehicle';
   if (settings.ambiguousDate !== null && settings.dateOrder === null) return 'dateOrder';
   const isNumberOpen = settings.ambiguousNumber !== null && settings.decimalSeparator === null;
@@ -127,7 +135,7 @@ export function resolveSettings(
     getValues(field).flatMap((cell) => splitNumberCell(cell) ?? []);
 
   const distances = getNumbers('odometer');
-  const costs = getNumbers('cost');
+  const costs = [...getNumbers('cost'), ...getNumbers('laborCost')];
   const fileUnit =
     findFirst([...getValues('unit'), ...distances.map(({ label }) => label)], parseUnit) ??
     table.unit ??
@@ -142,6 +150,7 @@ export function resolveSettings(
 
   const settings = {
     mapping,
+    checklist: getChecklist(table, mapping),
     vehicles: [...new Map(getValues('vehicle').map((name) => [toKeyword(name), name])).values()],
     vehicle: corrections.vehicle ?? null,
     fileUnit,

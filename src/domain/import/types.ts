@@ -16,7 +16,7 @@ import type { DecimalSeparator } from '../numbers';
 export type ImportFormat =
   'tappet' | 'spreadsheet' | 'lubeLogger' | 'fuelly' | 'fuelio' | 'drivvo' | 'aCar';
 
-export type ImportField = CsvField | 'vehicle';
+export type ImportField = CsvField | 'vehicle' | 'laborCost';
 
 /** The zero-based column index of each field that the file has. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;
@@ -53,6 +53,8 @@ export interface SourceTable {
   headers: string[];
   mapping: ColumnMapping;
   rows: SourceRow[];
+  /** Columns that each stand for the work in their header, and hold only check marks. */
+  checklistColumns?: number[];
   /** What the file declares outside the table. */
   unit?: DistanceUnit;
   dateOrder?: DateOrder;

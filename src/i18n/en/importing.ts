@@ -137,6 +137,7 @@ export const importing = {
   },
   columns: {
     none: 'Not in the file',
+    checklist: 'The checked columns',
     unnamed: 'Column {{letters}}',
     field: {
       date: 'Date',
@@ -144,6 +145,7 @@ export const importing = {
       odometer: 'Odometer',
       engineHours: 'Engine hours',
       cost: 'Cost',
+      laborCost: 'Labor, added to cost',
       place: 'Shop or place',
       notes: 'Notes',
       unit: 'Distance unit',

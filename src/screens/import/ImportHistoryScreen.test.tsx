@@ -12,6 +12,7 @@ import { pressAlertButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildHistoryCsv } from '@/domain/export/buildHistoryCsv';
+import { LIMITS } from '@/domain/limits';
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -133,4 +134,16 @@ test('adds only the rest after storage filled up during an import', async () => 
   await pressButton('Import 50 records');
 
   await waitForServerRecords(app, 'serviceLogs', 300);
+});
+
+test('refuses more records than the account has room for', async () => {
+  const replacedLimit = jest.replaceProperty(LIMITS, 'accountRecordCount', 4);
+  try {
+    await openFile(buildLongCsv(3));
+
+    expect(await screen.findByText(/yours has room for 2 more/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import 3 records' })).toBeDisabled();
+  } finally {
+    replacedLimit.restore();
+  }
 });

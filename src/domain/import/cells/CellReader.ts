@@ -2,13 +2,14 @@ import { Big } from 'big.js';
 
 import type { CalendarDate } from '../../dates';
 import { LIMITS } from '../../limits';
+import { addAmounts } from '../../money';
 import { convertDistance } from '../../units';
 import { getCell } from '../headers';
 import type { ImportSettings } from '../settings';
 import { toKeyword } from '../text';
 import type { CellProblem, CellProblemCode, ImportField, ImportTarget, SourceRow } from '../types';
 import { parseDateCell } from './dateCells';
-import { isHourUnit, parseCurrency, parseUnit } from './labels';
+import { isCheckMark, isHourUnit, parseCurrency, parseUnit } from './labels';
 import { isBlankCell, parseDigits, type SeparatorRule, splitNumberCell } from './numberCells';
 
 /** "14k" and "14k mi", but not "14 km". */
@@ -25,7 +26,12 @@ export class CellReader {
   ) {}
 
   getCell(field: ImportField): string {
-    return getCell(this.row.cells, this.settings.mapping[field]);
+    const { mapping, checklist } = this.settings;
+    if (field !== 'work' || checklist.size === 0) return getCell(this.row.cells, mapping[field]);
+    return [...checklist]
+      .filter(([columnIndex]) => isCheckMark(getCell(this.row.cells, columnIndex)))
+      .map(([, header]) => header)
+      .join(', ');
   }
 
   reject(field: ImportField, code: CellProblemCode, limit?: number): null {
@@ -85,6 +91,12 @@ export class CellReader {
     }
     if (number.value.gt(LIMITS.amount)) return this.reject(field, 'tooHigh', LIMITS.amount);
     return number.value.round(3).toFixed();
+  }
+
+  /** Adds the labor column, where the file has one, to the cost column. */
+  readCost(): string | null {
+    const cost = addAmounts(this.readAmount('cost'), this.readAmount('laborCost'));
+    return Number(cost) > LIMITS.amount ? this.reject('cost', 'tooHigh', LIMITS.amount) : cost;
   }
 
   readCurrency(): string {

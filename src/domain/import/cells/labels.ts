@@ -68,3 +68,7 @@ export function findHeaderCurrency(header: string, preferredCurrency: string): s
   const labels = header.normalize('NFKC').split(/[\s_()[\]]+/);
   return labels.map((label) => parseCurrency(label, preferredCurrency)).find(Boolean) ?? null;
 }
+
+export function isCheckMark(cell: string): boolean {
+  return /^(x|y|yes|true|done|[✓✔✅☑]\ufe0f?)$/i.test(cell);
+}

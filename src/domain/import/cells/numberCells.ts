@@ -16,7 +16,7 @@ export interface NumberCell {
   isNegative: boolean;
 }
 
-const BLANK_CELL = /^([-–—?]*|n\/?a|none|null|unknown)$/i;
+const BLANK_CELL = /^([-–—?]*|n\/?a|none|null|unknown|tbd)$/i;
 const NUMBER_CELL = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?(?:e[+-]?\d{1,2})?)(\D*)$/i;
 const MISPLACED_SPACE = / (?!\d{3}(\D|$))/;
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -31,6 +31,7 @@ export function splitNumberCell(cell: string): NumberCell | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
   const text = cell
     .normalize('NFKC')
+    .replace(/^(~|≈|about|approx\.?|ca\.) */i, '')
     .replace(/^Rs\./i, 'Rs')
     // "55,-" and "500/-" are whole amounts.
     .replace(/[.,/][-–]+/, '');

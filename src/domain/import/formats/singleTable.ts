@@ -5,6 +5,7 @@ import { toKeyword } from '../text';
 import type { FileProblem, ImportFormat, SourceRow, SourceTable } from '../types';
 import { findLayout } from './layout';
 import { skipOtherTypes } from './rowTypes';
+import { completeSpreadsheet } from './spreadsheet';
 import { readTappetTable } from './tappet';
 
 const FUEL_HEADER = /^(fuelupdate|fuelconsumed|isfilltofull|gallons|litres|liters|mpg)$/;
@@ -41,5 +42,7 @@ export function readSingleTable(allRows: SourceRow[]): SourceTable | FileProblem
   mapping.date ??= findDateColumn(rows);
   const isBankStatement = keywords.includes('balance') && mapping.odometer === undefined;
   if (mapping.date === undefined || isBankStatement) return 'notServiceHistory';
-  return { format: identifyFormat(headers), headers, mapping, rows: skipOtherTypes(rows, mapping) };
+  const format = identifyFormat(headers);
+  const table = { format, headers, mapping, rows: skipOtherTypes(rows, mapping) };
+  return format === 'spreadsheet' ? completeSpreadsheet(table) : table;
 }

@@ -111,12 +111,23 @@ export function createJobMatcher(
     return { key, text, ...matchPhrase(parseWorkPhrase(text), profiles) };
   });
 
+  const matchPieces = (text: string) => splitWork(text).map(capitalizeText).map(matchPiece);
+
+  /** Another bike's "Oil and filter" can be two jobs here. A name that matches none stays whole. */
+  function matchJobName(name: string): WorkItem[] {
+    const isSplit =
+      !jobIdsByName.has(toWorkKey(name)) &&
+      splitWork(name).some(
+        (piece) => matchPhrase(parseWorkPhrase(piece), profiles).jobIds.length > 0,
+      );
+    return isSplit ? matchPieces(name) : [matchPiece(name)];
+  }
+
   return {
-    matchDescription: memoizeByText((description) => {
-      if (foldedNames.has(foldText(description))) return [matchPiece(description)];
-      return splitWork(description).map(capitalizeText).map(matchPiece);
-    }),
-    matchJobList: memoizeByText((cell) => splitList(cell).map(matchPiece)),
+    matchDescription: memoizeByText((description) =>
+      foldedNames.has(foldText(description)) ? [matchPiece(description)] : matchPieces(description),
+    ),
+    matchJobList: memoizeByText((cell) => splitList(cell).flatMap(matchJobName)),
   };
 }
 

@@ -49,7 +49,7 @@ export function parseWorkPhrase(text: string): WorkPhrase {
 }
 
 /** Digits keep "2,6 L" and "10W/40" whole. The group keeps the separators in the result. */
-const SEPARATOR = /([,/](?!\d)|[;\n&+]|\.\s|\s(?:and|und|-)\s)/i;
+const SEPARATOR = /([,/](?!\d)|[;\n&+]|\.\s|\s(?:and|und|-)\s|\s(?:with|mit|w\/) ?(?=filter))/i;
 
 /** In "Oil and filter" or "Fork seals and oil", a neighbor says which filter or oil is meant. */
 function completePiece(piece: string, index: number, pieces: readonly string[]): string {
