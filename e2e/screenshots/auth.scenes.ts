@@ -22,3 +22,11 @@ defineScene('sign-in-wrong-code', async (page) => {
   await requestCode(page, email);
   await enterWrongCode(page, email);
 });
+
+defineScene('sign-in-too-many-attempts', async (page) => {
+  const email = createEmailAddress();
+  await openSignedOut(page);
+  await requestCode(page, email);
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) await enterWrongCode(page, email);
+  await page.getByLabel('Sign-in code').waitFor({ state: 'detached' });
+});

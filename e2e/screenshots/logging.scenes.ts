@@ -59,6 +59,12 @@ defineScene('log-service-edit', async (page) => {
   await page.getByText('Edit service').waitFor();
 });
 
+defineScene('log-service-past', async (page) => {
+  await openPath(page, '/log');
+  await getField(page, 'Date').fill('2026-03-01');
+  await page.getByText(/distance limits/).waitFor();
+});
+
 defineScene('log-service-place', async (page) => {
   await openPath(page, '/log');
   await getButton(page, 'Place: Optional').click();
@@ -138,7 +144,7 @@ defineScene('odometer-correction', async (page) => {
   await openUpdateSheet(page);
   await submitOdometer(page, '8900');
   await getButton(page, 'No, the last reading was wrong').click();
-  await getButton(page, 'Correct 9,600 mi').click();
+  await getButton(page, 'Fix 9,600 mi').click();
 });
 
 defineScene('odometer-jump', async (page) => {

@@ -45,3 +45,9 @@ defineScene('repair-editor-errors', async (page) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByText('Say what the work is.').waitFor();
 });
+
+defineScene('repair-editor-done', async (page) => {
+  await openRepairs(page);
+  await page.getByText('Clutch cable').click();
+  await page.getByText('Add to service history').scrollIntoViewIfNeeded();
+});

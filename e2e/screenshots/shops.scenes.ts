@@ -6,6 +6,8 @@ import { buildShopGarage, CONFIRMED } from '../../test/shops';
 import { getVisibleText, openSignedIn } from '../support/fixtures';
 import { defineScene } from '../support/scenes';
 
+const LONG_SHOP_NAME = 'Upper Valley Motorcycle Tire, Suspension and Dyno Specialists';
+
 async function openAppointment(page: Page, appointmentValues = {}) {
   const { shop, appointment, changes } = buildShopGarage({ appointment: appointmentValues });
   await openSignedIn(page, { changes, path: `/appointment/${appointment.id}` });
@@ -26,9 +28,7 @@ defineScene('shops-empty', async (page) => {
 
 defineScene('shops', async (page) => {
   const { changes } = buildShopGarage({ appointment: CONFIRMED });
-  changes.shops.push(
-    buildShop({ name: 'Upper Valley Motorcycle Tire, Suspension and Dyno Specialists' }),
-  );
+  changes.shops.push(buildShop({ name: LONG_SHOP_NAME }));
   await openSignedIn(page, { changes, path: '/shops' });
   await page.getByText('Your shops').waitFor();
 });
@@ -73,3 +73,36 @@ defineScene('appointment-set-time', async (page) => {
 });
 
 defineScene('appointment-confirmed', (page) => openAppointment(page, CONFIRMED));
+
+defineScene('appointment-sent', async (page) => {
+  await openAppointment(page);
+  await page.getByText('Send request').click();
+  await page.getByText('Request sent').waitFor();
+});
+
+defineScene('appointment-today', (page) =>
+  openAppointment(page, { ...CONFIRMED, scheduledAt: '2026-06-12T13:30:00.000Z' }),
+);
+
+defineScene('appointment-deleted-shop', (page) => openAppointment(page, { shopId: null }));
+
+defineScene('appointment-request-no-shop', async (page) => {
+  const { bike } = buildShopGarage();
+  await openSignedIn(page, { changes: { bikes: [bike] }, path: '/request-appointment' });
+  await page.getByText('Add a shop first').waitFor();
+});
+
+defineScene('shop-detail-empty', async (page) => {
+  const shop = buildShop({ name: LONG_SHOP_NAME, phone: '', email: '' });
+  await openSignedIn(page, { changes: { shops: [shop] }, path: `/shops/${shop.id}` });
+  await page.getByText('Add a phone or email').waitFor();
+});
+
+defineScene('shops-first-sync-failed', async (page) => {
+  await page.route(/\/sync(\?|$)/, (route) => route.fulfill({ status: 500 }));
+  await openSignedIn(page, { path: '/shops' });
+  await page
+    .getByRole('button', { name: /again|Retry/ })
+    .filter({ visible: true })
+    .waitFor();
+});

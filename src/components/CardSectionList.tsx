@@ -21,6 +21,7 @@ export interface CardSectionListProps<Item> {
   footer?: ReactElement;
   /** The number of rows and section titles in the first render. */
   initialItemCount?: number;
+  emptyState?: ReactElement;
 }
 
 /** A virtualized list with one titled card per section. It scrolls clear of a floating button. */
@@ -30,6 +31,7 @@ export function CardSectionList<Item extends { id: string }>({
   header,
   footer,
   initialItemCount = 8,
+  emptyState,
 }: CardSectionListProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -46,6 +48,7 @@ export function CardSectionList<Item extends { id: string }>({
           {renderRow(item)}
         </CardListItem>
       )}
+      ListEmptyComponent={emptyState}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}

@@ -1,12 +1,18 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { Modal, Platform } from 'react-native';
+
+import { SheetCloseContext } from '@/context/SheetCloseContext';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-type SheetModalProps = PropsWithChildren<Pick<SheetPanelProps, 'title' | 'onClose'>>;
+type SheetModalProps = PropsWithChildren<Pick<SheetPanelProps, 'title'>>;
 
-/** The modal of a sheet with several steps, each of which renders its own SheetPanel. */
-export function SheetModal({ title, onClose, children }: SheetModalProps): ReactElement {
+/**
+ * The modal of a sheet with several steps, each of which renders its own SheetPanel. Android's back
+ * button and the Escape key call the `onClose` of the current step.
+ */
+export function SheetModal({ title, children }: SheetModalProps): ReactElement {
+  const closeRef = useRef<() => void>(null);
   return (
     <Modal
       transparent
@@ -14,9 +20,9 @@ export function SheetModal({ title, onClose, children }: SheetModalProps): React
       navigationBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => closeRef.current?.()}
     >
-      {children}
+      <SheetCloseContext value={closeRef}>{children}</SheetCloseContext>
     </Modal>
   );
 }
@@ -27,7 +33,7 @@ export function SheetModal({ title, onClose, children }: SheetModalProps): React
  */
 export function Sheet(props: SheetPanelProps): ReactElement {
   return (
-    <SheetModal title={props.title} onClose={props.onClose}>
+    <SheetModal title={props.title}>
       <SheetPanel {...props} />
     </SheetModal>
   );

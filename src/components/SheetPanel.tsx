@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -11,6 +18,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { SheetCloseContext } from '@/context/SheetCloseContext';
 import { useIsWideWindow } from '@/hooks/common/useIsWideWindow';
 import type { Tone } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -52,6 +60,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const [translateY] = useState(() => new Animated.Value(48));
+  useImperativeHandle(useContext(SheetCloseContext), () => onClose, [onClose]);
 
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';

@@ -1,4 +1,4 @@
-import type { AppointmentRequest, Schemas } from '@/types/records';
+import type { AppointmentRequest, Schemas, ServiceLog } from '@/types/records';
 
 import { addCalendarDays, type CalendarDate, toCalendarDate } from './dates';
 
@@ -6,6 +6,9 @@ export type AppointmentStatus = Schemas['AppointmentStatus'];
 
 /** A request without a confirmed date stays listed this long after its last edit. */
 const OPEN_REQUEST_DAY_COUNT = 30;
+
+/** A shop can keep the bike this long before the work is done. */
+const VISIT_DAY_COUNT = 14;
 
 /** The server sets `status` the same way, but a confirmation must also show offline. */
 export function getAppointmentStatus(appointment: AppointmentRequest): AppointmentStatus {
@@ -34,4 +37,17 @@ export function listUpcomingAppointments(
   return appointments
     .filter((appointment) => isUpcoming(appointment, today))
     .sort((first, second) => getTime(first) - getTime(second));
+}
+
+/** Finds the log at the appointment's shop, on its date or soon after, among its bike's `logs`. */
+export function findAppointmentLog(
+  appointment: AppointmentRequest,
+  logs: readonly ServiceLog[],
+): ServiceLog | undefined {
+  const firstDate = getScheduledDate(appointment);
+  if (firstDate === null || appointment.shopId === null) return undefined;
+  const lastDate = addCalendarDays(firstDate, VISIT_DAY_COUNT);
+  return logs.find(
+    ({ shopId, date }) => shopId === appointment.shopId && date >= firstDate && date <= lastDate,
+  );
 }

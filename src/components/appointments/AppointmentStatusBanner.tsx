@@ -32,7 +32,16 @@ export function AppointmentStatusBanner({
       />
     );
   }
-  if (status !== 'sent' && !shop?.email) return <NoEmailBanner phone={shop?.phone ?? ''} />;
+  if (status !== 'sent' && !shop) {
+    return (
+      <Banner
+        icon="storefront"
+        title={t('appointments.deletedShop.title')}
+        message={t('appointments.deletedShop.message')}
+      />
+    );
+  }
+  if (status !== 'sent' && shop?.email === '') return <NoEmailBanner shop={shop} />;
   const editShopAction = {
     label: t('shops.edit'),
     onPress: () => navigation.navigate('ShopEditor', { shopId: shop?.id }),

@@ -6,13 +6,17 @@ import { Text } from '@/components/Text';
 import { useAppointmentCalendar } from '@/hooks/appointments/useAppointmentCalendar';
 import type { AppointmentDetails } from '@/hooks/appointments/useAppointmentDetails';
 
+interface CalendarButtonProps {
+  details: AppointmentDetails;
+  scheduledAt: string;
+  isSecondary?: boolean;
+}
+
 export function CalendarButton({
   details,
   scheduledAt,
-}: {
-  details: AppointmentDetails;
-  scheduledAt: string;
-}): ReactElement {
+  isSecondary,
+}: CalendarButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isAdding, addToCalendar, saveCalendarFile } = useAppointmentCalendar(
     details,
@@ -21,6 +25,7 @@ export function CalendarButton({
   if (details.appointment.calendarEventId === null) {
     return (
       <Button
+        variant={isSecondary ? 'secondary' : 'primary'}
         icon="event"
         label={t('appointments.calendar.add')}
         isLoading={isAdding}

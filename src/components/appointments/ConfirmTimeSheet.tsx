@@ -1,11 +1,9 @@
-import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldLayout';
-import { SubmitButton } from '@/components/form/SubmitButton';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/form/FormSheet';
 import { Text } from '@/components/Text';
 import { useConfirmationForm } from '@/hooks/appointments/useConfirmationForm';
 import type { AppointmentRequest } from '@/types/records';
@@ -20,23 +18,22 @@ export function ConfirmTimeSheet({
   const { t } = useTranslation();
   const form = useConfirmationForm(appointment, onClose);
   return (
-    <FormikProvider value={form}>
-      <Sheet
-        title={t('appointments.confirm.title')}
-        icon="event-available"
-        onClose={onClose}
-        footer={<SubmitButton label={t('appointments.confirm.action')} />}
-      >
-        <FieldRow>
-          <DateField name="date" label={t('appointments.confirm.date')} />
-          <DateField name="time" mode="time" label={t('appointments.confirm.time')} />
-        </FieldRow>
-        {appointment.calendarEventId !== null && (
-          <Text variant="detail" tone="neutral">
-            {t('appointments.confirm.calendarHint')}
-          </Text>
-        )}
-      </Sheet>
-    </FormikProvider>
+    <FormSheet
+      form={form}
+      title={t('appointments.confirm.title')}
+      icon="event-available"
+      onClose={onClose}
+      submitLabel={t('appointments.confirm.action')}
+    >
+      <FieldRow>
+        <DateField name="date" label={t('appointments.confirm.date')} />
+        <DateField name="time" mode="time" label={t('appointments.confirm.time')} />
+      </FieldRow>
+      {appointment.calendarEventId !== null && (
+        <Text variant="detail" tone="neutral">
+          {t('appointments.confirm.calendarHint')}
+        </Text>
+      )}
+    </FormSheet>
   );
 }

@@ -21,7 +21,11 @@ export function PreferredDateFields(): ReactElement {
           <DateField
             key={index}
             name={`preferredDates.${index}`}
-            label={t('appointments.form.date', { number: index + 1 })}
+            label={
+              index === 0
+                ? t('appointments.form.firstDate')
+                : t('appointments.form.date', { number: index + 1 })
+            }
             minDate={today}
             isOptional
           />

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/Card';
 import { CheckRow } from '@/components/CheckRow';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { ShowMoreRow } from '@/components/ShowMoreRow';
 import { Text } from '@/components/Text';
 import type { BikeStatus } from '@/domain/bikeStatus';
 import { useFormField } from '@/hooks/forms/useFormField';
@@ -43,11 +42,8 @@ export function RequestedJobsField({ status }: { status: BikeStatus }): ReactEle
           </CheckRow>
         ))}
         {hiddenCount > 0 && (
-          <ListRow
-            leading={<Icon name="expand-more" tone="primary" />}
-            title={t('appointments.form.showAllJobs', { count: hiddenCount })}
-            titleTone="primary"
-            trailing={null}
+          <ShowMoreRow
+            title={t('history.form.showMore', { count: hiddenCount })}
             onPress={() => setIsExpanded(true)}
           />
         )}

@@ -9,7 +9,7 @@ import { FormPanel, type FormPanelProps } from './FormPanel';
 export function FormSheet<Values>(props: FormPanelProps<Values>): ReactElement {
   const close = useGuardedClose(props.form, props.onClose);
   return (
-    <SheetModal title={props.title} onClose={close}>
+    <SheetModal title={props.title}>
       <FormPanel {...props} onClose={close} />
     </SheetModal>
   );

@@ -35,13 +35,15 @@ function HeadlineAmount({ label, amount, isTrailing }: AmountProps & { isTrailin
   );
 }
 
-function AmountLine({ label, amount }: AmountProps) {
+function AmountLine({ label, amount, isMuted }: AmountProps & { isMuted?: boolean }) {
   return (
     <Row accessible isWrapping style={styles.spread}>
       <Text variant="detail" tone="neutral">
         {label}
       </Text>
-      <Text variant="detailStrong">{amount}</Text>
+      <Text variant={isMuted ? 'detail' : 'detailStrong'} tone={isMuted ? 'neutral' : undefined}>
+        {amount}
+      </Text>
     </Row>
   );
 }
@@ -115,6 +117,7 @@ export const CostCard = memo(function CostCard({
                 key={month}
                 label={formatDate(month, 'monthYear')}
                 amount={formatAmount(amount)}
+                isMuted={Number(amount) === 0}
               />
             ))}
             <Divider />

@@ -2,9 +2,8 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { ShowMoreRow } from '@/components/ShowMoreRow';
 import { extendVisibleIds, type VisitJob } from '@/domain/logging/visitJobs';
 import type { Bike } from '@/types/records';
 
@@ -18,7 +17,12 @@ interface VisitJobsFieldProps {
 }
 
 /** The checklist of jobs done. It is memoized, so that typing in another field skips its rows. */
-export const VisitJobsField = memo(function VisitJobsField({ bike, visitJobs, jobIds, onChange }: VisitJobsFieldProps): ReactElement {
+export const VisitJobsField = memo(function VisitJobsField({
+  bike,
+  visitJobs,
+  jobIds,
+  onChange,
+}: VisitJobsFieldProps): ReactElement {
   const { t } = useTranslation();
   const [shownIds, setShownIds] = useState<readonly string[]>([]);
   const visibleIds = extendVisibleIds(shownIds, visitJobs, false);
@@ -45,11 +49,8 @@ export const VisitJobsField = memo(function VisitJobsField({ bike, visitJobs, jo
           />
         ))}
         {hiddenCount > 0 && (
-          <ListRow
+          <ShowMoreRow
             title={t('history.form.showMore', { count: hiddenCount })}
-            titleTone="primary"
-            leading={<Icon name="expand-more" tone="primary" />}
-            trailing={null}
             onPress={() => setShownIds(extendVisibleIds(visibleIds, visitJobs, true))}
           />
         )}

@@ -12,7 +12,7 @@ import { getLogTitle, indexJobNames } from '@/domain/history/logText';
 import { METER_FIELDS } from '@/domain/odometer';
 import type { HigherEntry, LowerIssue } from '@/domain/readings/meterIssues';
 import type { MeterEntry } from '@/domain/readings/meterRecords';
-import { useConfirm } from '@/hooks/common/useConfirm';
+import { useConfirmDeletion } from '@/hooks/common/useConfirmDeletion';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useJobText } from '@/hooks/jobs/useJobText';
 import type { MeterQuestion } from '@/hooks/odometer/useMeterReview';
@@ -35,7 +35,7 @@ export function HigherEntriesPanel({
   const { meter, higherEntries } = issue;
   const { formatDate } = useFormatters();
   const { formatMeterValue } = useJobText(bike);
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [editedEntry, setEditedEntry] = useState<HigherEntry | null>(null);
   const jobNames = indexJobNames(jobs);
@@ -53,13 +53,11 @@ export function HigherEntriesPanel({
 
   async function deleteAfterConfirmation({ entity, record }: MeterEntry): Promise<void> {
     const isLog = entity === 'serviceLogs';
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t(isLog ? 'history.form.deleteTitle' : 'odometer.readings.deleteTitle'),
       message: t(
         isLog ? 'odometer.correction.deleteServiceMessage' : 'odometer.readings.deleteMessage',
       ),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) onAnswer({ kind: 'delete', entryId: record.id });
   }

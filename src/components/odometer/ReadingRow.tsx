@@ -26,7 +26,7 @@ export const ReadingRow = memo(function ReadingRow({
   const navigation = useNavigation();
   const { formatMeterValue } = useJobText(bike);
   const jobs = useBikeRecords('jobs', bike.id);
-  const values = useRecordValuesText(bike, record).join(' · ');
+  const values = useRecordValuesText(bike, record).join('\n');
 
   if ('jobIds' in record) {
     return (

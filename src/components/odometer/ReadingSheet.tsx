@@ -43,7 +43,7 @@ export function ReadingSheet({
   const requestClose = useGuardedClose(form, onClose);
 
   return (
-    <SheetModal title={title} onClose={question?.onCancel ?? requestClose}>
+    <SheetModal title={title}>
       {question ? (
         <MeterPrompt question={question} />
       ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldLayout';
 import { FormPanel } from '@/components/form/FormPanel';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useToday } from '@/hooks/common/useToday';
 import { useGuardedClose } from '@/hooks/forms/useGuardedClose';
 import { useJobText } from '@/hooks/jobs/useJobText';
@@ -31,6 +32,7 @@ export function ReplacementPanel({
   const { formatMeterValue } = useJobText(records.bike);
   const { form, total, handleDateChange, handleFinalValueChange } = useReplacementForm(options);
   const requestClose = useGuardedClose(form, onClose);
+  useAndroidBack(requestClose);
   const summary =
     total === null
       ? t('odometer.replacement.message')

@@ -33,7 +33,7 @@ export function ReplacementSheet({
   }
 
   return (
-    <SheetModal title={t(`odometer.${meter}.replaced`)} onClose={onClose}>
+    <SheetModal title={t(`odometer.${meter}.replaced`)}>
       <ReplacementPanel
         records={records}
         meter={meter}

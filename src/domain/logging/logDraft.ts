@@ -1,8 +1,8 @@
 import type { AppointmentRequest, RepairItem, ServiceLog } from '@/types/records';
 
+import { getScheduledDate } from '../appointments';
 import type { CalendarDate } from '../dates';
 import { UNSAVED_TIMESTAMPS } from '../readings/meterRecords';
-import type { MeterValues } from '../readings/meterValues';
 
 /** What a new log starts from. */
 export interface LogSources {
@@ -16,23 +16,23 @@ export interface LogDefaults {
   bikeId: string;
   today: CalendarDate;
   currency: string;
-  currentValues: MeterValues;
   /** The jobs that the form lists. Any other job of the sources is left out. */
   activeJobIds: readonly string[];
 }
 
-/** Returns the log that the form opens with. Current meter values apply only to today. */
+/** Returns a new log without meter values, dated when its source says that the work was done. */
 export function createLogDraft(
-  { id, bikeId, today, currency, currentValues, activeJobIds }: LogDefaults,
+  { id, bikeId, today, currency, activeJobIds }: LogDefaults,
   { jobId, repair, appointment }: LogSources,
 ): ServiceLog {
-  const date = repair?.completedDate ?? today;
+  const workDate = repair?.completedDate ?? (appointment && getScheduledDate(appointment));
   return {
     id,
     bikeId,
     ...UNSAVED_TIMESTAMPS,
-    date,
-    ...(date === today ? currentValues : { odometer: null, engineHours: null }),
+    date: workDate && workDate < today ? workDate : today,
+    odometer: null,
+    engineHours: null,
     jobIds: activeJobIds.filter(
       (activeId) => activeId === jobId || appointment?.jobIds.includes(activeId),
     ),

@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBikeName } from '@/domain/bikes';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import type { CalendarEvent } from '@/services/calendar/calendarEvent';
@@ -14,8 +14,8 @@ import type { AppointmentDetails } from './useAppointmentDetails';
 interface AppointmentCalendar {
   isAdding: boolean;
   /** Writes the event to the device's calendar, or offers a file where that is not allowed. */
-  addToCalendar(): Promise<void>;
-  saveCalendarFile(): Promise<void>;
+  addToCalendar(): void;
+  saveCalendarFile(): void;
 }
 
 export function useAppointmentCalendar(
@@ -25,9 +25,6 @@ export function useAppointmentCalendar(
   const { t } = useTranslation();
   const { showError } = useToast();
   const saveChanges = useSaveChanges();
-  const [isAdding, setIsAdding] = useState(false);
-  // The state alone would let a double tap create two events.
-  const isAddingRef = useRef(false);
 
   const event: CalendarEvent = {
     uid: appointment.id,
@@ -45,22 +42,8 @@ export function useAppointmentCalendar(
     await saveChanges([{ entity: 'appointmentRequests', record }]);
   }
 
-  async function runOnce(action: () => Promise<void>): Promise<void> {
-    if (isAddingRef.current) return;
-    isAddingRef.current = true;
-    setIsAdding(true);
-    try {
-      await action();
-    } catch {
-      showError(t('appointments.calendar.failure'));
-    }
-    isAddingRef.current = false;
-    setIsAdding(false);
-  }
-
-  return {
-    isAdding,
-    addToCalendar: () => runOnce(addEvent),
-    saveCalendarFile: () => runOnce(() => shareCalendarFile(event)),
-  };
+  const reportFailure = () => showError(t('appointments.calendar.failure'));
+  const [addToCalendar, isAdding] = useSingleRun(() => addEvent().catch(reportFailure));
+  const [saveCalendarFile] = useSingleRun(() => shareCalendarFile(event).catch(reportFailure));
+  return { isAdding, addToCalendar, saveCalendarFile };
 }

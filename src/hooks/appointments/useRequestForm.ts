@@ -44,13 +44,15 @@ export function useRequestForm({
   const goBack = useGoBack();
   const saveChanges = useSaveChanges();
   const [id] = useState(() => appointment?.id ?? createId());
+  // The rider may have picked another bike by the time that this one's statuses change.
+  const [dueJobIds] = useState(() => listDueJobIds(initialStatus));
 
   return useForm({
     initialValues: {
       bikeId: initialStatus.bike.id,
       shopId: initialShopId,
       preferredDates: appointment?.preferredDates.length ? appointment.preferredDates : [''],
-      jobIds: appointment?.jobIds ?? listDueJobIds(initialStatus),
+      jobIds: appointment?.jobIds ?? dueJobIds,
       message: appointment?.message ?? '',
     },
     schema: object({

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBikeName } from '@/domain/bikes';
 import { buildHistoryCsv, hasPrivateNotes } from '@/domain/export/buildHistoryCsv';
 import { useChoice } from '@/hooks/common/useChoice';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useToday } from '@/hooks/common/useToday';
 import { useBikeRecords } from '@/hooks/data/useBikeRecords';
@@ -14,7 +14,7 @@ import { useBikeHistory } from './useBikeHistory';
 
 export interface CsvExport {
   /** Asks about private notes if there are any, then shares the file. It shows its own errors. */
-  exportCsv(): Promise<void>;
+  exportCsv(): void;
   isExporting: boolean;
 }
 
@@ -26,7 +26,6 @@ export function useCsvExport(bikeId: string): CsvExport {
   const bike = useRecord('bikes', bikeId);
   const jobs = useBikeRecords('jobs', bikeId);
   const history = useBikeHistory(bikeId);
-  const [isExporting, setIsExporting] = useState(false);
 
   function askAboutPrivateNotes(): Promise<boolean | null> {
     return showDialog({
@@ -39,11 +38,10 @@ export function useCsvExport(bikeId: string): CsvExport {
     });
   }
 
-  async function exportCsv(): Promise<void> {
-    if (!bike || isExporting) return;
+  const [exportCsv, isExporting] = useSingleRun(async () => {
+    if (!bike) return;
     const includesPrivateNotes = hasPrivateNotes(history) && (await askAboutPrivateNotes());
     if (includesPrivateNotes === null) return;
-    setIsExporting(true);
     try {
       await shareTextFile({
         fileName: `${t('exporting.fileName', { bikeName: getBikeName(bike), date: today })}.csv`,
@@ -52,10 +50,8 @@ export function useCsvExport(bikeId: string): CsvExport {
       });
     } catch {
       showError(t('exporting.failure.title'), t('exporting.failure.message'));
-    } finally {
-      setIsExporting(false);
     }
-  }
+  });
 
   return { exportCsv, isExporting };
 }

@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/common/useToday';
 import { usePreferences } from '@/hooks/data/usePreferences';
 import type { Bike, ServiceLog } from '@/types/records';
 
-/** Returns the log that the form opened with. A later sync does not change it. */
+/** Returns `storedLog`, or else a new log whose meter values follow the bike's for today. */
 export function useLogDraft(
   bike: Bike,
   storedLog: ServiceLog | undefined,
@@ -16,19 +16,16 @@ export function useLogDraft(
 ): ServiceLog {
   const { createId } = useServices();
   const today = useToday();
-  const { currencyDefault } = usePreferences();
+  const { currencyDefault: currency } = usePreferences();
   const { meters, activeJobs } = useBikeStatus(bike);
-  const [draft] = useState(() => {
-    if (storedLog) return storedLog;
-    const defaults = {
-      id: createId(),
-      bikeId: bike.id,
-      today,
-      currency: currencyDefault,
-      currentValues: getCurrentValues(bike, meters),
-      activeJobIds: activeJobs.map(({ job }) => job.id),
-    };
-    return createLogDraft(defaults, sources);
+  const [newLog] = useState(() => {
+    const activeJobIds = activeJobs.map(({ job }) => job.id);
+    return createLogDraft(
+      { id: createId(), bikeId: bike.id, today, currency, activeJobIds },
+      sources,
+    );
   });
-  return draft;
+  // A form that stays open past midnight keeps its meter values.
+  const [isPrefilled] = useState(newLog.date === today);
+  return storedLog ?? (isPrefilled ? { ...newLog, ...getCurrentValues(bike, meters) } : newLog);
 }

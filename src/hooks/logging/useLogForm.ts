@@ -62,7 +62,7 @@ export function useLogForm(
   async function saveLog({ place, ...output }: LogOutput): Promise<void> {
     const { isNewShop: _isNewShop, ...placeFields } = place;
     const values = toStoredValues(bike, output, draft);
-    const record = { ...(log ?? draft), ...output, ...values, ...placeFields };
+    const record = { ...draft, ...output, ...values, ...placeFields };
     const logChanges = await reviewEntry({ entity: 'serviceLogs', record });
     if (!logChanges) return;
     const changes = [...listShopChanges(place), ...logChanges];
@@ -100,10 +100,21 @@ export function useLogForm(
   const { jobIds } = form.values;
   // A save changes the records just before the form closes, and must not wait for this list.
   const deferredRecords = useDeferredValue(records);
+  const { id, createdAt, jobIds: keptJobIds } = draft;
   const visitJobs = useMemo(() => {
-    const visit: JobLog = { createdAt: draft.createdAt, date, odometer, engineHours, jobIds };
-    return listVisitJobs(withoutEntry(deferredRecords, draft.id), visit, preferences, draft.jobIds);
-  }, [deferredRecords, preferences, draft, date, odometer, engineHours, jobIds]);
+    const visit: JobLog = { createdAt, date, odometer, engineHours, jobIds };
+    return listVisitJobs(withoutEntry(deferredRecords, id), visit, preferences, keptJobIds);
+  }, [
+    deferredRecords,
+    preferences,
+    id,
+    createdAt,
+    keptJobIds,
+    date,
+    odometer,
+    engineHours,
+    jobIds,
+  ]);
 
   function handleDateChange(nextDate: string): void {
     const isToday = nextDate === today;

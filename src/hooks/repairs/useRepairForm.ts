@@ -1,30 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { array, mixed, object, string } from 'yup';
 
 import { useServices } from '@/context/ServicesContext';
-import { LIMITS } from '@/domain/limits';
 import type { RepairStatus } from '@/domain/repairs';
-import { completeWebUrl, getWebHost } from '@/domain/webLinks';
 import { useConfirm } from '@/hooks/common/useConfirm';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useGoBack } from '@/hooks/common/useGoBack';
 import { useToday } from '@/hooks/common/useToday';
+import { useDeleteRecord } from '@/hooks/data/useDeleteRecord';
 import { usePreferences } from '@/hooks/data/usePreferences';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
-import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import { type Form, useForm } from '@/hooks/forms/useForm';
 import type { RepairItem } from '@/types/records';
 
-export interface RepairFormValues extends Pick<
-  RepairItem,
-  'title' | 'kind' | 'status' | 'currency' | 'links' | 'notes'
-> {
-  estimate: string;
-  actualCost: string;
-  completedDate: string;
-}
+import { type RepairOutput, useRepairSchema } from './useRepairSchema';
+
+type TextProperty = 'estimate' | 'actualCost' | 'completedDate';
+
+type RepairFormValues = Omit<RepairOutput, TextProperty> & Record<TextProperty, string>;
 
 export interface RepairFormOptions {
   bikeId: string;
@@ -32,33 +26,9 @@ export interface RepairFormOptions {
   initialStatus: RepairStatus | undefined;
 }
 
-function useRepairSchema() {
-  const { t } = useTranslation();
-  const fields = useFieldSchemas();
-  const link = string()
-    .transform(completeWebUrl)
-    .max(LIMITS.urlLength, t('common.validation.tooLong', { max: LIMITS.urlLength }))
-    .test('webUrl', t('repairs.form.linkInvalid'), (url) => !url || getWebHost(url) !== null)
-    .defined()
-    .default('');
-  return object({
-    title: fields.name.required(t('repairs.form.titleRequired')),
-    kind: mixed<RepairItem['kind']>().required(),
-    status: mixed<RepairStatus>().required(),
-    currency: string().required(),
-    estimate: fields.amount,
-    actualCost: fields.amount,
-    completedDate: fields.pastDate.when('status', {
-      is: 'done',
-      then: (schema) => schema.required(t('repairs.form.completedDateRequired')),
-    }),
-    links: array(link).required(),
-    notes: fields.note,
-  });
-}
-
 export function useRepairForm({ bikeId, repair, initialStatus }: RepairFormOptions): {
   form: Form<RepairFormValues>;
+  openServiceLog(): void;
   confirmDeletion(): Promise<void>;
 } {
   const { t } = useTranslation();
@@ -70,7 +40,12 @@ export function useRepairForm({ bikeId, repair, initialStatus }: RepairFormOptio
   const confirm = useConfirm();
   const goBack = useGoBack();
   const saveChanges = useSaveChanges();
+  const deleteRecord = useDeleteRecord();
   const [id] = useState(() => repair?.id ?? createId());
+
+  function openServiceLog(): void {
+    navigation.dispatch(StackActions.replace('LogService', { bikeId, repairId: id }));
+  }
 
   async function offerServiceLog(): Promise<void> {
     const shouldLog = await confirm({
@@ -79,12 +54,11 @@ export function useRepairForm({ bikeId, repair, initialStatus }: RepairFormOptio
       confirmLabel: t('repairs.offerLog.confirm'),
       cancelLabel: t('repairs.offerLog.cancel'),
     });
-    if (shouldLog)
-      navigation.dispatch(StackActions.replace('LogService', { bikeId, repairId: id }));
+    if (shouldLog) openServiceLog();
     else goBack();
   }
 
-  const form = useForm({
+  const form = useForm<RepairFormValues, RepairOutput>({
     initialValues: {
       title: repair?.title ?? '',
       kind: repair?.kind ?? 'repair',
@@ -106,7 +80,6 @@ export function useRepairForm({ bikeId, repair, initialStatus }: RepairFormOptio
         id,
         bikeId,
         links: values.links.filter((url) => url !== ''),
-        completedDate: isDone ? values.completedDate : null,
       };
       if (!(await saveChanges([{ entity: 'repairItems', record }]))) return;
       if (isDone && repair?.status !== 'done' && record.logId === null) await offerServiceLog();
@@ -115,16 +88,14 @@ export function useRepairForm({ bikeId, repair, initialStatus }: RepairFormOptio
   });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const texts = {
       title: t('repairs.delete.title', { title: form.initialValues.title }),
       message: t(repair?.logId ? 'repairs.delete.messageWithLog' : 'repairs.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed || !(await saveChanges([{ entity: 'repairItems', deletedId: id }]))) return;
+    };
+    if (!(await deleteRecord({ entity: 'repairItems', deletedId: id }, texts))) return;
     form.allowExit();
     goBack();
   }
 
-  return { form, confirmDeletion };
+  return { form, openServiceLog, confirmDeletion };
 }

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/hooks/auth/useSession';
 import { type Confirmation, useConfirm } from '@/hooks/common/useConfirm';
+import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useSyncStatus } from '@/hooks/data/useSyncStatus';
 import { useUser } from '@/hooks/data/useUser';
@@ -21,7 +21,11 @@ export function useAccountActions(): AccountActions {
   const { signOut, deleteAccount } = useSession();
   const { email } = useUser();
   const { pendingCount } = useSyncStatus();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [startDeletion, isDeleting] = useSingleRun(async () => {
+    const result = await deleteAccount();
+    if (result.isOk) resetLocation();
+    else showFailure(result.error);
+  });
 
   const signOutConfirmation: Confirmation =
     pendingCount > 0
@@ -51,12 +55,7 @@ export function useAccountActions(): AccountActions {
         confirmLabel: t('settings.deleteAccount.confirm'),
         isDestructive: true,
       });
-      if (!isConfirmed) return;
-      setIsDeleting(true);
-      const result = await deleteAccount();
-      setIsDeleting(false);
-      if (result.isOk) resetLocation();
-      else showFailure(result.error);
+      if (isConfirmed) startDeletion();
     },
   };
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { useServices } from '@/context/ServicesContext';
-import { useConfirm } from '@/hooks/common/useConfirm';
 import { useGoBack } from '@/hooks/common/useGoBack';
+import { useDeleteRecord } from '@/hooks/data/useDeleteRecord';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import { type Form, useForm } from '@/hooks/forms/useForm';
@@ -21,7 +21,7 @@ export function useShopForm(shop: Shop | undefined): {
   const navigation = useNavigation();
   const { createId } = useServices();
   const fields = useFieldSchemas();
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord();
   const goBack = useGoBack();
   const saveChanges = useSaveChanges();
   const [id] = useState(() => shop?.id ?? createId());
@@ -44,13 +44,8 @@ export function useShopForm(shop: Shop | undefined): {
   });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('shops.delete.title', { name }),
-      message: t('shops.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed || !(await saveChanges([{ entity: 'shops', deletedId: id }]))) return;
+    const texts = { title: t('shops.delete.title', { name }), message: t('shops.delete.message') };
+    if (!(await deleteRecord({ entity: 'shops', deletedId: id }, texts))) return;
     form.allowExit();
     navigation.dispatch(StackActions.popTo('Home', { screen: 'Shops' }));
   }

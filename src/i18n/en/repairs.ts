@@ -9,7 +9,7 @@ export const repairs = {
   openCount_one: '{{count}} open item',
   openCount_other: '{{count}} open items',
   kind: { repair: 'Repair', upgrade: 'Upgrade' },
-  status: { planned: 'Planned', estimated: 'Estimated', done: 'Done', cancelled: 'Cancelled' },
+  status: { planned: 'Planned', estimated: 'Estimated', done: 'Done', cancelled: 'Canceled' },
   estimateValue: 'Estimate {{amount}}',
   markDone: 'Mark {{title}} done',
   form: {
@@ -24,7 +24,6 @@ export const repairs = {
     actualCost: 'Actual cost',
     completedDate: 'Done on',
     completedDateRequired: 'Choose the date it was done.',
-
     link: 'Product link {{number}}',
     linkPlaceholder: 'https://',
     linkInvalid: 'Enter a web address that starts with http:// or https://.',
@@ -32,6 +31,7 @@ export const repairs = {
     removeLink: 'Remove link {{number}}',
     notes: 'Notes',
     notesHint: 'Only you see these notes.',
+    addToHistory: 'Add to service history',
     loggedTitle: 'In the service history',
     loggedMessage: 'Its cost is kept in that service, so it counts once.',
     openLog: 'Open',

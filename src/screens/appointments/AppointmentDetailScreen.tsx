@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppointmentLogButton } from '@/components/appointments/AppointmentLogButton';
 import { AppointmentStatusBanner } from '@/components/appointments/AppointmentStatusBanner';
 import { AppointmentSummary } from '@/components/appointments/AppointmentSummary';
 import { CalendarButton } from '@/components/appointments/CalendarButton';
@@ -61,6 +62,9 @@ function AppointmentDetail({
       );
       return <Button icon="send" label={label} isLoading={isSending} onPress={sendRequest} />;
     }
+    if (scheduledDate !== null && scheduledDate <= today) {
+      return <AppointmentLogButton appointment={appointment} />;
+    }
     if (scheduledAt) return <CalendarButton details={details} scheduledAt={scheduledAt} />;
     return <Button icon="event" {...timeButton} />;
   }
@@ -85,13 +89,8 @@ function AppointmentDetail({
         <AppointmentSummary details={details} />
       )}
       <Column gap="sm">
-        {scheduledDate !== null && scheduledDate <= today && (
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('appointments.detail.logService')}
-            onPress={() => navigate('LogService', { bikeId: bike.id, appointmentId })}
-          />
+        {scheduledAt && scheduledDate === today && (
+          <CalendarButton details={details} scheduledAt={scheduledAt} isSecondary />
         )}
         {!!(recipient || scheduledAt) && <Button variant="secondary" {...timeButton} />}
         <Button

@@ -108,8 +108,7 @@ function RequestForm({
           }
         />
       )}
-
-      {isByPhone && <NoEmailBanner phone={shop.phone} />}
+      {isByPhone && <NoEmailBanner shop={shop} />}
       <PreferredDateFields />
       <RequestedJobsField key={form.values.bikeId} status={findStatus(form.values.bikeId)} />
       <TextField

@@ -1,4 +1,5 @@
 import { getInboxClient, getMessages } from '@test/accounts';
+import { buildServiceLog } from '@test/builders';
 import { readSharedFile } from '@test/files';
 import { createEventMock, expoCalendarMock } from '@test/mocks/expoCalendar';
 import { renderApp } from '@test/renderApp';
@@ -110,4 +111,34 @@ test('shows an upcoming appointment on its bike', async () => {
   await renderApp({ changes, path: `/garage/${bike.id}` });
 
   expect(await screen.findByText('Daily · Ridge Road Moto')).toBeOnTheScreen();
+});
+
+test('offers the editor of a shop that has neither email nor phone', async () => {
+  await openRequestForm({ shop: { email: '', phone: '' } });
+
+  expect(screen.getByRole('button', { name: 'Edit shop' })).toBeOnTheScreen();
+});
+
+test('says that the shop of a draft was deleted', async () => {
+  await openAppointment({ shopId: null });
+
+  expect(await screen.findByText('This shop was deleted')).toBeOnTheScreen();
+});
+
+test('offers to log a past appointment instead of adding it to the calendar', async () => {
+  await openAppointment({ ...CONFIRMED, scheduledAt: '2026-06-09T12:00:00.000Z' });
+
+  expect(await screen.findByText('Log this service')).toBeOnTheScreen();
+  expect(screen.queryByText('Add to calendar')).toBeNull();
+});
+
+test('does not offer to log an appointment twice', async () => {
+  const { bike, shop, appointment, changes } = buildShopGarage({
+    appointment: { ...CONFIRMED, scheduledAt: '2026-06-09T12:00:00.000Z' },
+  });
+  const serviceLogs = [buildServiceLog({ bikeId: bike.id, shopId: shop.id, date: '2026-06-11' })];
+
+  await renderApp({ changes: { ...changes, serviceLogs }, path: `/appointment/${appointment.id}` });
+
+  expect(await screen.findByText('See the logged service')).toBeOnTheScreen();
 });

@@ -188,3 +188,58 @@ test('deletes a log after a confirmation', async () => {
     expect((await account.pullRecords()).deletions).toMatchObject([{ id: log.id }]);
   });
 });
+
+test("dates the log of a past appointment on the appointment's day", async () => {
+  const dueBike = buildDueBike();
+  const appointment = buildAppointmentRequest({
+    bikeId: dueBike.bike.id,
+    shopId: null,
+    jobIds: [dueBike.oil.id],
+    scheduledAt: new Date('2026-06-09T09:00').toISOString(),
+  });
+  const { account } = await openForm(dueBike, `appointmentId=${appointment.id}`, {
+    appointmentRequests: [appointment],
+  });
+
+  expect((await saveAndPull(account)).serviceLogs).toMatchObject([{ date: '2026-06-09' }]);
+});
+
+test('says what a past log without an odometer leaves unchanged', async () => {
+  await openForm(buildDueBike());
+
+  await pickDate('Date', '2026-03-01');
+
+  expect(await screen.findByText(/distance limits don't restart/)).toBeOnTheScreen();
+});
+
+test("keeps another device's edit of a field that the rider did not touch", async () => {
+  const dueBike = buildDueBike();
+  const log = dueBike.buildLog({ cost: '10' });
+  const { account } = await openForm(dueBike, `logId=${log.id}`, { serviceLogs: [log] });
+  await typeInField('Notes', 'Balanced');
+  const updatedAt = new Date().toISOString();
+  await account.pushChanges({ serviceLogs: [{ ...log, cost: '421', updatedAt }] });
+  await screen.findByDisplayValue('421');
+
+  await pressButton('Save service');
+
+  await waitFor(async () => {
+    expect((await account.pullRecords()).serviceLogs).toMatchObject([
+      { notes: 'Balanced', cost: '421' },
+    ]);
+  });
+});
+
+test('prefills the reading that another device adds while the form is open', async () => {
+  const dueBike = buildDueBike();
+  const { account } = await openForm(dueBike);
+  const reading = buildOdometerReading({
+    bikeId: dueBike.bike.id,
+    date: '2026-06-11',
+    odometer: 9800,
+  });
+
+  await account.pushChanges({ odometerReadings: [reading] });
+
+  await waitFor(() => expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('9800'));
+});

@@ -18,8 +18,8 @@ import { MeterPrompt } from '@/components/odometer/MeterPrompt';
 import { SheetModal } from '@/components/Sheet';
 import { Column } from '@/components/Stack';
 import { getBikeName } from '@/domain/bikes';
-import { getTrackedMeters } from '@/domain/odometer';
-import { useConfirm } from '@/hooks/common/useConfirm';
+import { getTrackedMeters, METER_FIELDS } from '@/domain/odometer';
+import { useConfirmDeletion } from '@/hooks/common/useConfirmDeletion';
 import { useGoBack } from '@/hooks/common/useGoBack';
 import { useToast } from '@/hooks/common/useToast';
 import { useToday } from '@/hooks/common/useToday';
@@ -56,7 +56,7 @@ function LogServiceForm(options: LogFormOptions) {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const today = useToday();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showSuccess } = useToast();
   const deleteEntry = useDeleteEntry(useMeterRecords(bike).records);
   const { form, visitJobs, question, handleDateChange } = useLogForm(options, () => {
@@ -67,15 +67,16 @@ function LogServiceForm(options: LogFormOptions) {
   });
   const { values, setFieldValue } = form;
   const { date, jobIds, privateNotes } = values;
-  const setJobIds = useCallback((ids: string[]) => void setFieldValue('jobIds', ids), [setFieldValue]);
+  const setJobIds = useCallback(
+    (ids: string[]) => void setFieldValue('jobIds', ids),
+    [setFieldValue],
+  );
   const title = t(log ? 'history.form.editTitle' : 'history.logService');
 
   async function deleteAfterConfirmation(logId: string): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('history.form.deleteTitle'),
       message: t('history.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     form.allowExit();
@@ -112,10 +113,17 @@ function LogServiceForm(options: LogFormOptions) {
             bike={bike}
             meter={meter}
             placeholder={date === today ? undefined : t('common.optional')}
+            hint={
+              date !== today && values[METER_FIELDS[meter].value] === ''
+                ? t(`odometer.${meter}.omitted`)
+                : undefined
+            }
           />
         ))}
       </FieldRow>
-      {visitJobs.length > 0 && <VisitJobsField bike={bike} visitJobs={visitJobs} jobIds={jobIds} onChange={setJobIds} />}
+      {visitJobs.length > 0 && (
+        <VisitJobsField bike={bike} visitJobs={visitJobs} jobIds={jobIds} onChange={setJobIds} />
+      )}
       <TextField
         name="title"
         label={t(visitJobs.length > 0 ? 'history.form.otherWork' : 'history.form.onlyWork')}
@@ -142,7 +150,7 @@ function LogServiceForm(options: LogFormOptions) {
         />
       </Column>
       {question && (
-        <SheetModal title={title} onClose={question.onCancel}>
+        <SheetModal title={title}>
           <MeterPrompt question={question} />
         </SheetModal>
       )}

@@ -2,7 +2,8 @@ import { buildOdometerReading } from '@test/builders';
 import { buildDueBike } from '@test/logging';
 import { pressAlertButton, renderApp } from '@test/renderApp';
 import { pickDate, pressButton, typeInField } from '@test/screenActions';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 function openReadings({ path, changes } = buildDueBike()) {
   return renderApp({ path: `${path}/readings`, changes });
@@ -58,4 +59,29 @@ test('adds a past replacement, from the last reading before its date', async () 
   await pressButton('Save replacement');
 
   expect(await screen.findByText('50 mi (9,650 mi total)')).toBeOnTheScreen();
+});
+
+test("asks before Android's back button discards a changed replacement", async () => {
+  await openReadings();
+  await pressButton(/Replaced the odometer/);
+  await typeInField('New odometer started at', '12');
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await pressAlertButton('Keep editing');
+
+  expect(screen.getByLabelText('New odometer started at')).toHaveDisplayValue('12');
+});
+
+test('closes the sheet of a reading that another device deletes', async () => {
+  const dueBike = buildDueBike();
+  const { account } = await openReadings(dueBike);
+  await pressButton(/^9,600 mi, May 28, 2026/);
+  await screen.findByText('Edit reading');
+  const updatedAt = new Date().toISOString();
+
+  await account.pushChanges({
+    deletions: [{ entity: 'odometerReadings', id: dueBike.lastReading.id, updatedAt }],
+  });
+
+  await waitFor(() => expect(screen.queryByText('Edit reading')).toBeNull());
 });

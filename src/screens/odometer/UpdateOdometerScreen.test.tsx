@@ -56,7 +56,7 @@ test('saves the value once every higher reading is corrected or deleted', async 
 
   await pressButton('Delete 9,600 mi');
   await pressAlertButton('Delete');
-  await pressButton('Correct 4,000 mi');
+  await pressButton('Fix 4,000 mi');
   await typeInField('Correct reading', '400');
   await pressButton('Save correction');
 

@@ -46,10 +46,11 @@ function UpdateOdometerSheet({
   const { records, meters } = useMeterRecords(bike);
   const mainMeter = tracksDistance(bike) ? 'distance' : 'hours';
   const title = t(`odometer.${mainMeter}.update`);
-  const [reading] = useState(() => ({
-    ...createReading(createId(), bike.id, today),
+  const [readingId] = useState(createId);
+  const reading = {
+    ...createReading(readingId, bike.id, today),
     ...getCurrentValues(bike, meters),
-  }));
+  };
   const { form, question } = useReadingForm(records, reading, () => {
     goBack();
     showSuccess(t(`odometer.${mainMeter}.updated`));

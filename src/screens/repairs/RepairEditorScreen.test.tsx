@@ -1,5 +1,6 @@
 import { buildBike, buildOdometerReading, buildRepairItem } from '@test/builders';
 import { pressAlertButton, renderApp } from '@test/renderApp';
+import { pickDate } from '@test/screenActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -86,4 +87,28 @@ test('deletes an item after a confirmation', async () => {
   await pressAlertButton('Delete');
 
   expect(await screen.findByText('Nothing to fix')).toBeOnTheScreen();
+});
+
+test('logs an item that was done earlier', async () => {
+  await openRepairs({ status: 'done', completedDate: '2026-04-02' });
+  fireEvent.press(await screen.findByText('Fork seals'));
+
+  fireEvent.press(await screen.findByText('Add to service history'));
+
+  expect(await screen.findByLabelText('Work done')).toHaveDisplayValue('Fork seals');
+});
+
+test('ignores the hidden completion date of an item that is not done', async () => {
+  const { account } = await openRepairs({});
+  fireEvent.press(await screen.findByLabelText('Mark Fork seals done'));
+  await pickDate('Done on', '2026-07-01');
+  fireEvent.press(screen.getByRole('radio', { name: 'Estimated' }));
+
+  fireEvent.press(screen.getByText('Save'));
+
+  await waitFor(async () => {
+    expect((await account.pullRecords()).repairItems).toMatchObject([
+      { status: 'estimated', completedDate: null },
+    ]);
+  });
 });

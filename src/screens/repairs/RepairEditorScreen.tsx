@@ -12,6 +12,7 @@ import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { LinkFields } from '@/components/repairs/LinkFields';
+import { getBikeName } from '@/domain/bikes';
 import { REPAIR_STATUSES } from '@/domain/repairs';
 import { useToday } from '@/hooks/common/useToday';
 import { useRecord } from '@/hooks/data/useRecord';
@@ -28,17 +29,21 @@ export function RepairEditorScreen({ route }: RootScreenProps<'RepairEditor'>): 
   return (
     <RepairForm
       bikeId={bikeId}
+      bikeName={getBikeName(bike)}
       repair={repair}
       initialStatus={status === 'done' ? status : undefined}
     />
   );
 }
 
-function RepairForm(options: RepairFormOptions): ReactElement {
+function RepairForm({
+  bikeName,
+  ...options
+}: RepairFormOptions & { bikeName: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { form, confirmDeletion } = useRepairForm(options);
+  const { form, openServiceLog, confirmDeletion } = useRepairForm(options);
   const { bikeId, repair } = options;
   const logId = repair?.logId;
   const isDone = form.values.status === 'done';
@@ -46,6 +51,7 @@ function RepairForm(options: RepairFormOptions): ReactElement {
     <FormScreen
       form={form}
       title={repair ? t(`repairs.form.editTitle.${form.values.kind}`) : t('repairs.form.addTitle')}
+      subtitle={bikeName}
       submitLabel={t('common.save')}
     >
       <TextField
@@ -64,8 +70,18 @@ function RepairForm(options: RepairFormOptions): ReactElement {
         options={REPAIR_STATUSES.map((value) => ({ value, label: t(`repairs.status.${value}`) }))}
       />
       <FieldRow>
-        <MoneyField name="estimate" label={t('repairs.form.estimate')} />
-        {!logId && <MoneyField name="actualCost" label={t('repairs.form.actualCost')} />}
+        <MoneyField
+          name="estimate"
+          label={t('repairs.form.estimate')}
+          placeholder={t('common.optional')}
+        />
+        {!logId && (
+          <MoneyField
+            name="actualCost"
+            label={t('repairs.form.actualCost')}
+            placeholder={t('common.optional')}
+          />
+        )}
       </FieldRow>
       {isDone && (
         <DateField name="completedDate" label={t('repairs.form.completedDate')} maxDate={today} />
@@ -88,6 +104,14 @@ function RepairForm(options: RepairFormOptions): ReactElement {
         hint={t('repairs.form.notesHint')}
         multiline
       />
+      {repair?.status === 'done' && !logId && !form.dirty && (
+        <Button
+          variant="secondary"
+          icon="history"
+          label={t('repairs.form.addToHistory')}
+          onPress={openServiceLog}
+        />
+      )}
       {repair && (
         <Button variant="dangerText" label={t('repairs.delete.action')} onPress={confirmDeletion} />
       )}

@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { ShopContactCard } from '@/components/shops/ShopContactCard';
 import { Column } from '@/components/Stack';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useGoBack } from '@/hooks/common/useGoBack';
 import { useRecord } from '@/hooks/data/useRecord';
 import { useRecords } from '@/hooks/data/useRecords';
@@ -44,7 +45,9 @@ export function ShopDetailScreen({
           actions={
             <IconButton variant="header" icon="edit" label={t('shops.edit')} onPress={editShop} />
           }
-        />
+        >
+          <SyncIndicator />
+        </GradientHeader>
       }
       footer={
         <Button

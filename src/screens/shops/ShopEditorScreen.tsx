@@ -31,10 +31,17 @@ function ShopForm({ shop }: { shop: Shop | undefined }): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
       />
-      <TextField name="phone" label={t('shops.form.phone')} inputMode="tel" autoComplete="off" />
+      <TextField
+        name="phone"
+        label={t('shops.form.phone')}
+        placeholder={t('common.optional')}
+        inputMode="tel"
+        autoComplete="off"
+      />
       <TextField
         name="email"
         label={t('shops.form.email')}
+        placeholder={t('common.optional')}
         hint={t('shops.form.emailHint')}
         inputMode="email"
         autoCapitalize="none"
