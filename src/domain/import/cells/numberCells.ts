@@ -31,7 +31,7 @@ export function splitNumberCell(cell: string): NumberCell | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
   const text = cell
     .normalize('NFKC')
-    .replace(/^(~|≈|about|approx\.?|ca\.) */i, '')
+    .replace(/^[~≈] */, '')
     .replace(/^Rs\./i, 'Rs')
     // "55,-" and "500/-" are whole amounts.
     .replace(/[.,/][-–]+/, '');

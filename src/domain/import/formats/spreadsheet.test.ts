@@ -95,7 +95,7 @@ describe('columns of check marks', () => {
   });
 });
 
-it.each(['~9800', 'approx. 9,800 mi'])('reads the estimate %s as its number', async (odometer) => {
+it.each(['~9800', '≈ 9,800 mi'])('reads the estimate %s as its number', async (odometer) => {
   const logs = await readLogs(['Date,Miles,Work', `2025-03-14,"${odometer}",Wash`]);
 
   expect(logs).toMatchObject([{ odometer: 9800 }]);
