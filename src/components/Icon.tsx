@@ -1,16 +1,12 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import type { Tone } from '@/theme/colors';
-
-import glyphMap from '../../assets/TappetIcons.json';
+import { IconSet } from '@/theme/iconSet';
 
 /** To use another Material icon, write its name in the code and run `npm run generate:icons`. */
-export type IconName = keyof typeof glyphMap;
-
-const Glyph = createIconSet(glyphMap, 'TappetIcons', require('../../assets/TappetIcons.ttf'));
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -29,7 +25,7 @@ export const Icon = memo(function Icon({
   const { colors } = useTheme();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Glyph name={name} size={size} color={color ?? colors.tones[tone].text} />
+      <IconSet name={name} size={size} color={color ?? colors.tones[tone].text} />
     </View>
   );
 });

@@ -1,5 +1,6 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+import { IconSet } from '@/theme/iconSet';
 
 /** Without this call, the splash screen ends at the first frame, before any screen has data. */
 export function retainSplashScreen(): void {
@@ -8,5 +9,5 @@ export function retainSplashScreen(): void {
 
 /** Waits for the icon font, so that the first screen appears complete. */
 export function hideSplashScreen(): void {
-  MaterialIcons.loadFont().then(hide, hide);
+  IconSet.loadFont().then(hide, hide);
 }
