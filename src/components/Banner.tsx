@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // Yoga ignores the flexBasis of a row's only child that both grows and shrinks, and never wraps.
+  texts: { flexGrow: 1, maxWidth: '100%' },
   dismiss: { margin: -spacing.sm, alignSelf: 'flex-start' },
 });

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+
+const MIN_WIDTH = 120;
 
 interface ExportTileProps {
   icon: IconName;
@@ -22,8 +24,15 @@ export function ExportTile({
   isBusy,
   onPress,
 }: ExportTileProps): ReactElement {
+  // With large text, each tile takes a row of its own.
+  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable onPress={onPress} disabled={isBusy} aria-busy={isBusy} style={styles.tile}>
+    <Touchable
+      onPress={onPress}
+      disabled={isBusy}
+      aria-busy={isBusy}
+      style={[styles.tile, { flexBasis }]}
+    >
       <Card style={styles.card}>
         <IconTile name={isBusy ? 'hourglass-top' : icon} />
         <View>
@@ -38,6 +47,6 @@ export function ExportTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch' },
+  tile: { flexGrow: 1, alignSelf: 'stretch' },
   card: { flexGrow: 1 },
 });

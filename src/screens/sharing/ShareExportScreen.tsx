@@ -35,7 +35,7 @@ function ShareExport({ bike }: { bike: Bike }): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('sharing.title')} subtitle={getBikeName(bike)} />}>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <ExportTile
           icon="picture-as-pdf"
           title={t('sharing.print.title')}
