@@ -77,6 +77,14 @@ func TestCanceledStatementIsNotLogged(t *testing.T) {
 	require.NotContains(t, logs.String(), "canceled")
 }
 
+func TestFailedStatementIsLoggedWithItsCaller(t *testing.T) {
+	logs := captureLogs(t)
+
+	require.Error(t, testdb.Open(t).Exec("SELECT missing_column").Error)
+
+	require.Contains(t, logs.String(), "database_test.go")
+}
+
 func TestLoggedSQLHoldsNoValue(t *testing.T) {
 	logs := captureLogs(t)
 	db := testdb.Open(t)

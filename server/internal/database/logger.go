@@ -6,7 +6,9 @@ import (
 	"log/slog"
 	"time"
 
+	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
+	"gorm.io/gorm/utils"
 )
 
 const slowQueryThreshold = time.Second
@@ -16,22 +18,20 @@ func init() {
 	logger.RecorderParamsFilter = queryLogger{}.ParamsFilter
 }
 
-// queryLogger logs slow and failed statements, with placeholders in place of their values.
+// queryLogger logs slow and failed statements, with placeholders instead of their values.
 type queryLogger struct{ logger.Interface }
 
 func newQueryLogger() queryLogger {
-	output := slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn)
-	return queryLogger{logger.New(output, logger.Config{
-		LogLevel:                  logger.Warn,
-		SlowThreshold:             slowQueryThreshold,
-		IgnoreRecordNotFoundError: true,
-	})}
+	return queryLogger{logger.NewSlogLogger(slog.Default(), logger.Config{LogLevel: logger.Warn})}
 }
 
-// Trace skips a statement whose client disconnected, or that a shutdown canceled.
-func (l queryLogger) Trace(ctx context.Context, startTime time.Time, describe func() (string, int64), err error) {
-	if err == nil || !errors.Is(ctx.Err(), context.Canceled) {
-		l.Interface.Trace(ctx, startTime, describe, err)
+// Trace does not count a missing row as a failure, nor a cancellation by a disconnect or a shutdown.
+func (queryLogger) Trace(ctx context.Context, startTime time.Time, describe func() (string, int64), err error) {
+	hasFailed := err != nil && !errors.Is(err, gorm.ErrRecordNotFound) && !errors.Is(ctx.Err(), context.Canceled)
+	if duration := time.Since(startTime); hasFailed || duration >= slowQueryThreshold {
+		statement, _ := describe()
+		slog.WarnContext(ctx, "slow or failed SQL statement",
+			"caller", utils.FileWithLineNum(), "duration_ms", duration.Milliseconds(), "sql", statement, "error", err)
 	}
 }
 
