@@ -260,3 +260,18 @@ test('orders two logs of one date by odometer when the higher was entered first'
   await openTab(page, 'History');
   await expect(getButton(page, /, Jun 12, 2026/)).toHaveText([/9,700 mi/, /9,650 mi/]);
 });
+
+test('keeps the keyboard focus inside Update odometer, and closes it on Escape', async ({
+  page,
+}) => {
+  const { path, changes } = buildDueBike();
+  await openSignedIn(page, { changes, path });
+  await getButton(page, 'Update odometer').click();
+  await getButton(page, 'All readings').focus();
+
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

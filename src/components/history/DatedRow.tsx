@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
@@ -11,6 +11,9 @@ import { type CalendarDate, toLocalDate } from '@/domain/dates';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useIsUnsynced } from '@/hooks/data/useIsUnsynced';
 import { spacing } from '@/theme/tokens';
+
+/** The value moves below a title that would be narrower than this. */
+const MINIMUM_TITLE_WIDTH = 110;
 
 interface DatedRowProps {
   record: { id: string; date: CalendarDate };
@@ -37,6 +40,7 @@ export function DatedRow({
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const isUnsynced = useIsUnsynced(record.id);
+  const flexBasis = MINIMUM_TITLE_WIDTH * useWindowDimensions().fontScale;
   const detailText = details.filter(Boolean).join(' · ');
   const labelParts = [title, formatDate(record.date), ...details, value];
   if (isUnsynced) labelParts.push(t('history.unsynced'));
@@ -60,7 +64,7 @@ export function DatedRow({
       </View>
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
+          <Text variant="bodyStrong" numberOfLines={3} style={[styles.title, { flexBasis }]}>
             {title}
           </Text>
           {!!value && <Text variant="bodyStrong">{value}</Text>}
@@ -94,7 +98,7 @@ const styles = StyleSheet.create({
   month: { textTransform: 'uppercase' },
   texts: { flex: 1, justifyContent: 'center' },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  title: { flexGrow: 1, flexShrink: 1 },
   note: { fontStyle: 'italic' },
   unsynced: { marginTop: 2 },
 });

@@ -37,7 +37,7 @@ export const LogRow = memo(function LogRow({
     <DatedRow
       record={log}
       title={getLogTitle(log, indexJobNames(jobs)) || t('history.untitled')}
-      details={isBikeShown ? [getBikeName(bike), ...values] : [...values, getLogPlace(log)]}
+      details={[...values, isBikeShown ? getBikeName(bike) : getLogPlace(log)]}
       value={log.cost === null ? '' : formatMoney({ amount: log.cost, currency: log.currency })}
       note={log.notes}
       isYearShown={isYearShown}

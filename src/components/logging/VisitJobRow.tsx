@@ -14,7 +14,10 @@ import { spacing } from '@/theme/tokens';
 import type { Bike } from '@/types/records';
 
 const LABEL_WIDTH = 104;
-const MINIMUM_WIDTH_FOR_LABEL = 360;
+
+/** Window widths at the default text size. Below both, the label gets a line of its own. */
+const MINIMUM_WIDTH_BESIDE_TITLE = 360;
+const MINIMUM_WIDTH_BESIDE_STATUS = 300;
 
 interface VisitJobRowProps extends VisitJob {
   bike: Bike;
@@ -48,37 +51,27 @@ export function VisitJobRow({
 
   // A label appears when another job is checked. Its room is reserved, so that no row moves.
   const canHaveLabel = !isChecked && (Boolean(job.groupTag) || due.status === 'overdue');
-  const isLabelBeside = width / fontScale >= MINIMUM_WIDTH_FOR_LABEL;
-  const labelSlot = canHaveLabel && (
-    <View
-      style={
-        isLabelBeside
-          ? [styles.labelBeside, { minWidth: LABEL_WIDTH * fontScale }]
-          : styles.labelInLine
-      }
-    >
-      {renderLabel()}
-    </View>
+  const isBesideTitle = width / fontScale >= MINIMUM_WIDTH_BESIDE_TITLE;
+  const isBesideStatus = !isBesideTitle && width / fontScale >= MINIMUM_WIDTH_BESIDE_STATUS;
+  const label = canHaveLabel && renderLabel();
+  const titleSlot = canHaveLabel && isBesideTitle && (
+    <View style={[styles.besideTitle, { minWidth: LABEL_WIDTH * fontScale }]}>{label}</View>
   );
 
   return (
-    <CheckRow
-      title={job.name}
-      isChecked={isChecked}
-      onChange={onChange}
-      trailing={isLabelBeside && labelSlot}
-    >
+    <CheckRow title={job.name} isChecked={isChecked} onChange={onChange} trailing={titleSlot}>
       <Row>
         <Text
           variant="detail"
           tone="neutral"
-          numberOfLines={canHaveLabel && !isLabelBeside ? 1 : undefined}
+          numberOfLines={canHaveLabel && isBesideStatus ? 1 : undefined}
           style={styles.text}
         >
           {describeJob()}
         </Text>
-        {!isLabelBeside && labelSlot}
+        {isBesideStatus && label && <View style={styles.besideStatus}>{label}</View>}
       </Row>
+      {!isBesideTitle && !isBesideStatus && label && <Row>{label}</Row>}
       {isChecked && job.note !== '' && (
         <Row gap="xs" style={styles.note}>
           <Icon name="sticky-note-2" size={18} tone="primary" />
@@ -93,7 +86,7 @@ export function VisitJobRow({
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  labelBeside: { alignItems: 'flex-end' },
-  labelInLine: { marginTop: -2, marginBottom: -6 },
+  besideTitle: { alignItems: 'flex-end' },
+  besideStatus: { marginTop: -2, marginBottom: -6 },
   note: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

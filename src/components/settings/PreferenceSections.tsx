@@ -9,17 +9,17 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectInput } from '@/components/SelectInput';
 import { useTheme } from '@/context/ThemeContext';
 import { useToast } from '@/hooks/common/useToast';
+import { useUnitOptions } from '@/hooks/common/useUnitOptions';
 import { usePreferences } from '@/hooks/data/usePreferences';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import { THEME_PREFERENCES } from '@/theme/colors';
 import type { ReminderPrefs } from '@/types/records';
 
-const UNITS = ['mi', 'km'] as const;
-
 export function DefaultsSection(): ReactElement {
   const { t } = useTranslation();
   const preferences = usePreferences();
   const saveChanges = useSaveChanges();
+  const unitOptions = useUnitOptions();
   const [isPickingCurrency, setIsPickingCurrency] = useState(false);
 
   function savePreferences(values: Partial<ReminderPrefs>): void {
@@ -33,7 +33,7 @@ export function DefaultsSection(): ReactElement {
           <FieldLayout label={t('settings.unit')}>
             <SegmentedControl
               label={t('settings.unit')}
-              options={UNITS.map((value) => ({ value, label: t(`common.unitName.${value}`) }))}
+              options={unitOptions}
               value={preferences.unitDefault}
               onChange={(unitDefault) => savePreferences({ unitDefault })}
             />

@@ -243,3 +243,13 @@ test('prefills the reading that another device adds while the form is open', asy
 
   await waitFor(() => expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('9800'));
 });
+
+test('edits the log of a repair that has one, instead of adding a second', async () => {
+  const dueBike = buildDueBike();
+  const log = dueBike.buildLog();
+  const repair = buildRepairItem({ bikeId: dueBike.bike.id, status: 'done', logId: log.id });
+
+  await openForm(dueBike, `repairId=${repair.id}`, { serviceLogs: [log], repairItems: [repair] });
+
+  expect(screen.getByText('Edit service')).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/form/DateField';
@@ -51,7 +51,10 @@ export function LogServiceScreen({ route }: RootScreenProps<'LogService'>): Reac
 }
 
 function LogServiceForm(options: LogFormOptions) {
-  const { bike, log } = options;
+  const { bike } = options;
+  // A repair has one log. The link that this form's own save adds must not turn it into an editor.
+  const [repairLogId] = useState(options.repair?.logId);
+  const log = useRecord('serviceLogs', repairLogId) ?? options.log;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -59,7 +62,7 @@ function LogServiceForm(options: LogFormOptions) {
   const confirmDeletion = useConfirmDeletion();
   const { showSuccess } = useToast();
   const deleteEntry = useDeleteEntry(useMeterRecords(bike).records);
-  const { form, visitJobs, question, handleDateChange } = useLogForm(options, () => {
+  const { form, visitJobs, question, handleDateChange } = useLogForm({ ...options, log }, () => {
     if (log) goBack();
     else
       navigation.dispatch(StackActions.popTo('BikeDetail', { bikeId: bike.id }, { merge: true }));

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FormPanel } from '@/components/form/FormPanel';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { MeterField } from '@/components/odometer/MeterField';
 import { MeterPrompt } from '@/components/odometer/MeterPrompt';
+import { SheetRoute } from '@/components/SheetRoute';
 import { Text } from '@/components/Text';
 import { useServices } from '@/context/ServicesContext';
 import { getBikeName, tracksDistance } from '@/domain/bikes';
@@ -64,7 +64,7 @@ function UpdateOdometerSheet({
   }
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+    <SheetRoute title={title}>
       {question ? (
         <MeterPrompt question={question} />
       ) : (
@@ -95,8 +95,6 @@ function UpdateOdometerSheet({
           ))}
         </FormPanel>
       )}
-    </View>
+    </SheetRoute>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
