@@ -51,7 +51,7 @@ export function HistoryTab({ bike }: { bike: Bike }): ReactElement {
 
   const header = (
     <Column gap="md">
-      {/* The results of a search need the room above the keyboard. */}
+      {/* The results of a search need the space above the keyboard. */}
       {!isFilterActive(filter) && costCard}
       <HistoryFilterBar
         filter={filter}

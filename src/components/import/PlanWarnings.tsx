@@ -6,7 +6,7 @@ import { LIMITS } from '@/domain/limits';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useImportText } from '@/hooks/import/useImportText';
 import { useMeterDropText } from '@/hooks/import/useMeterDropText';
-import { useRecordRoom } from '@/hooks/import/useRecordRoom';
+import { useRemainingRecordCount } from '@/hooks/import/useRemainingRecordCount';
 
 import type { Review } from './types';
 
@@ -21,7 +21,7 @@ export function PlanWarnings({ review, onReview }: PlanWarningsProps): ReactElem
   const { formatNumber } = useFormatters();
   const { describeInvalidRow, getCountValues } = useImportText();
   const describeDrop = useMeterDropText(review.target.bike);
-  const recordRoom = useRecordRoom();
+  const remainingRecordCount = useRemainingRecordCount();
   const { entries, invalidRows, meterDrops } = review.plan;
   const [invalidRow] = invalidRows;
   const [drop] = meterDrops;
@@ -29,14 +29,14 @@ export function PlanWarnings({ review, onReview }: PlanWarningsProps): ReactElem
 
   return (
     <>
-      {entries.length > recordRoom && (
+      {entries.length > remainingRecordCount && (
         <Banner
           icon="block"
           tone="overdue"
           title={t('importing.preview.accountFull.title')}
           message={t('importing.preview.accountFull.message', {
             limit: formatNumber(LIMITS.accountRecordCount),
-            room: formatNumber(recordRoom),
+            room: formatNumber(remainingRecordCount),
           })}
         />
       )}

@@ -10,7 +10,7 @@ import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useImportPlan } from '@/hooks/import/useImportPlan';
 import { useImportTarget } from '@/hooks/import/useImportTarget';
 import { useImportText } from '@/hooks/import/useImportText';
-import { useRecordRoom } from '@/hooks/import/useRecordRoom';
+import { useRemainingRecordCount } from '@/hooks/import/useRemainingRecordCount';
 import type { Bike } from '@/types/records';
 
 import { JobMatchList } from './JobMatchList';
@@ -29,7 +29,7 @@ export function ReviewSteps({ bike, onClose, onImport, ...props }: ReviewStepsPr
   const { t } = useTranslation();
   const { formatRecordCount } = useImportText();
   const target = useImportTarget(bike);
-  const recordRoom = useRecordRoom();
+  const remainingRecordCount = useRemainingRecordCount();
   const { plan, isCurrent, fraction } = useImportPlan(props.table, props.corrections, target);
   const [isJobStep, setIsJobStep] = useState(false);
   const goBack = isJobStep ? () => setIsJobStep(false) : onClose;
@@ -57,7 +57,7 @@ export function ReviewSteps({ bike, onClose, onImport, ...props }: ReviewStepsPr
             : t('importing.preview.import', { records: formatRecordCount(entryCount) })
         }
         isLoading={!isCurrent}
-        isDisabled={entryCount > recordRoom}
+        isDisabled={entryCount > remainingRecordCount}
         onPress={() => (hasJobStepAhead ? setIsJobStep(true) : onImport(plan))}
       />
     );

@@ -49,7 +49,7 @@ export function VisitJobRow({
     return isOverdue ? <StatusPill status="overdue" /> : null;
   }
 
-  // A label appears when another job is checked. Its room is reserved, so that no row moves.
+  // A label appears when another job is checked. Its space is reserved, so that no row moves.
   const canHaveLabel = !isChecked && (Boolean(job.groupTag) || due.status === 'overdue');
   const isBesideTitle = width / fontScale >= MINIMUM_WIDTH_BESIDE_TITLE;
   const isBesideStatus = !isBesideTitle && width / fontScale >= MINIMUM_WIDTH_BESIDE_STATUS;

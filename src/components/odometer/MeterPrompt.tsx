@@ -13,7 +13,7 @@ import { spacing } from '@/theme/tokens';
 import { LowerValuePrompt } from './LowerValuePrompt';
 import { PromptMessage } from './PromptMessage';
 
-/** Asks about a doubtful meter value. Render it in a SheetModal or a sheet route. */
+/** Asks about an implausible meter value. Render it in a SheetModal or a sheet route. */
 export function MeterPrompt({ question }: { question: MeterQuestion }): ReactElement {
   const { t } = useTranslation();
   const { review, issue, onAnswer, onCancel } = question;

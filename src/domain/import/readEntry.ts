@@ -84,7 +84,7 @@ export function createRowReader(
     const { rowNumber, cells } = row;
     const skipRow = (reason: SkipReason) => ({ rowNumber, reason, cells });
     if (corrections.excludedRowNumbers?.includes(rowNumber)) return skipRow('excluded');
-    // A stray quote can swallow the rows below it, so it is reported in any row of the table.
+    // An unmatched quote can merge the rows below it into one cell, so it is always reported.
     if (row.skipReason && !row.hasBrokenQuotes) return skipRow(row.skipReason);
     const shapeProblem = findShapeProblem(row, columnCount);
     if (shapeProblem) return { rowNumber, problems: [shapeProblem] };

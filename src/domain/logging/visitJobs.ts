@@ -72,7 +72,7 @@ export function extendVisibleIds(
   ];
   const ids = new Set([...visibleIds, ...relevantJobs.map(({ due }) => due.job.id)]);
   for (const { due } of visitJobs) {
-    // A button that reveals one row takes as much room as the row.
+    // A button that reveals one row is as tall as the row.
     const isLastRow = visitJobs.length - ids.size === 1;
     if (isExpanded || ids.size < MINIMUM_VISIBLE_COUNT || isLastRow) ids.add(due.job.id);
   }

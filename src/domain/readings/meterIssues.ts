@@ -15,7 +15,7 @@ import { toDisplayValue } from './meterValues';
 /** A larger increase, in display units or hours, is more often a typing error than a ride. */
 const JUMP_THRESHOLDS: Record<Meter, number> = { distance: 5000, hours: 100 };
 
-/** An entry on its way to the store, with the rider's answers so far. */
+/** An unsaved entry, with the rider's answers so far. */
 export interface MeterReview {
   /** The stored records. */
   before: MeterRecords;
@@ -112,6 +112,6 @@ export function findNextIssue(review: MeterReview): MeterIssue | null {
   const issues = getTrackedMeters(review.after.bike)
     .flatMap((meter) => findIssues(review, meter))
     .filter(({ id }) => !review.acceptedIssueIds.includes(id));
-  // The storage question comes last, once all values are settled.
+  // The storage question comes last, once all values are confirmed.
   return issues.find(({ kind }) => kind !== 'storage') ?? issues[0] ?? null;
 }

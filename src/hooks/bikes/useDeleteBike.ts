@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getBikeName } from '@/domain/bikes';
-import { useConfirm } from '@/hooks/common/useConfirm';
+import { useConfirmDeletion } from '@/hooks/common/useConfirmDeletion';
 import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useBikeRecords } from '@/hooks/data/useBikeRecords';
@@ -12,7 +12,7 @@ import type { Bike } from '@/types/records';
 export function useDeleteBike(bike: Bike, leaveScreens: () => void): () => void {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const saveChanges = useSaveChanges();
   const recordsByEntity = [
     ['serviceLogs', useBikeRecords('serviceLogs', bike.id)],
@@ -33,11 +33,9 @@ export function useDeleteBike(bike: Bike, leaveScreens: () => void): () => void 
 
   const [deleteBike] = useSingleRun(async () => {
     const name = getBikeName(bike);
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('bikes.delete.title', { name }),
       message: describeLoss(),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     leaveScreens();

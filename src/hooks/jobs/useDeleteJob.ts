@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/hooks/common/useConfirm';
+import { useConfirmDeletion } from '@/hooks/common/useConfirmDeletion';
 import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToast } from '@/hooks/common/useToast';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
@@ -10,15 +10,13 @@ import type { MaintenanceJob } from '@/types/records';
 export function useDeleteJob(job: MaintenanceJob, leaveScreens: () => void): () => void {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const saveChanges = useSaveChanges();
 
   const [deleteJob] = useSingleRun(async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('jobs.editor.deleteTitle', { name: job.name }),
       message: t('jobs.editor.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     leaveScreens();

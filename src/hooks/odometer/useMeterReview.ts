@@ -26,17 +26,17 @@ export function useMeterReview(records: MeterRecords): MeterReviewer {
   const today = useToday();
   const [question, setQuestion] = useState<MeterQuestion | null>(null);
 
-  async function settleIssues(review: MeterReview): Promise<MeterReview | null> {
+  async function resolveIssues(review: MeterReview): Promise<MeterReview | null> {
     const issue = findNextIssue(review);
     if (!issue) return review;
     const answer = await new Promise<MeterAnswer | null>((resolve) => {
       setQuestion({ review, issue, onAnswer: resolve, onCancel: () => resolve(null) });
     });
-    return answer && settleIssues(applyAnswer(review, answer, getCurrentTime()));
+    return answer && resolveIssues(applyAnswer(review, answer, getCurrentTime()));
   }
 
   async function reviewEntry(entry: MeterEntry): Promise<Change[] | null> {
-    const review = await settleIssues(startReview(records, entry, today));
+    const review = await resolveIssues(startReview(records, entry, today));
     setQuestion(null);
     return review && listChanges(review.before, review.after);
   }

@@ -3,10 +3,10 @@ import { object } from 'yup';
 
 import { useServices } from '@/context/ServicesContext';
 import { LIMITS } from '@/domain/limits';
-import { useConfirm } from '@/hooks/common/useConfirm';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useSingleRun } from '@/hooks/common/useSingleRun';
 import { useToday } from '@/hooks/common/useToday';
+import { useDeleteRecord } from '@/hooks/data/useDeleteRecord';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import { type Form, useForm } from '@/hooks/forms/useForm';
@@ -28,7 +28,7 @@ export function useBatteryCheckForm({ session, check, onClose }: BatteryCheckFor
   const { formatInput } = useFormatters();
   const fields = useFieldSchemas();
   const today = useToday();
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord();
   const saveChanges = useSaveChanges();
 
   const form = useForm({
@@ -54,13 +54,10 @@ export function useBatteryCheckForm({ session, check, onClose }: BatteryCheckFor
   });
 
   const [deleteCheck] = useSingleRun(async () => {
-    const isConfirmed = await confirm({
-      title: t('storage.battery.deleteTitle'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed || !check) return;
-    if (await saveChanges([{ entity: 'batteryChecks', deletedId: check.id }])) onClose();
+    const texts = { title: t('storage.battery.deleteTitle') };
+    if (check && (await deleteRecord({ entity: 'batteryChecks', deletedId: check.id }, texts))) {
+      onClose();
+    }
   });
 
   return { form, deleteCheck };

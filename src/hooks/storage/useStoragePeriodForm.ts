@@ -3,8 +3,8 @@ import { object } from 'yup';
 
 import { withSessionDates } from '@/domain/storage/sessions';
 import { getSessionDates } from '@/domain/storageStatus';
-import { useConfirm } from '@/hooks/common/useConfirm';
 import { useSingleRun } from '@/hooks/common/useSingleRun';
+import { useDeleteRecord } from '@/hooks/data/useDeleteRecord';
 import { useSaveChanges } from '@/hooks/data/useSaveChanges';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import { type Form, useForm } from '@/hooks/forms/useForm';
@@ -16,7 +16,7 @@ export function useStoragePeriodForm(
 ): { form: Form<{ startDate: string; endDate: string }>; deletePeriod(): void } {
   const { t } = useTranslation();
   const fields = useFieldSchemas();
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord();
   const saveChanges = useSaveChanges();
   const dates = getSessionDates(session);
   const requiredDate = fields.pastDate.required(t('common.validation.date'));
@@ -39,14 +39,11 @@ export function useStoragePeriodForm(
   });
 
   const [deletePeriod] = useSingleRun(async () => {
-    const isConfirmed = await confirm({
+    const texts = {
       title: t('storage.period.deleteTitle'),
       message: t('storage.period.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    if (await saveChanges([{ entity: 'storageSessions', deletedId: session.id }])) onClose();
+    };
+    if (await deleteRecord({ entity: 'storageSessions', deletedId: session.id }, texts)) onClose();
   });
 
   return { form, deletePeriod };

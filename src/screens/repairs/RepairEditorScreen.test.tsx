@@ -2,7 +2,7 @@ import { buildBike, buildOdometerReading, buildRepairItem } from '@test/builders
 import { pressAlertButton, renderApp } from '@test/renderApp';
 import { pickDate } from '@test/screenActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Alert, Linking } from 'react-native';
 
 async function openRepairs(...overrides) {
   const bike = buildBike();
@@ -111,4 +111,15 @@ test('ignores the hidden completion date of an item that is not done', async () 
       { status: 'estimated', completedDate: null },
     ]);
   });
+});
+
+test('asks once on a double tap of Delete', async () => {
+  await openRepairs({});
+  fireEvent.press(await screen.findByText('Fork seals'));
+  const button = await screen.findByText('Delete item');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(Alert.alert).toHaveBeenCalledTimes(1);
 });

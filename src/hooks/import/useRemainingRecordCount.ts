@@ -2,7 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import { useAccountState } from '@/hooks/data/useAccountState';
 
 /** Returns how many more records the server accepts for this account. */
-export function useRecordRoom(): number {
+export function useRemainingRecordCount(): number {
   const recordCount = useAccountState(({ records }) =>
     Object.values(records).reduce((count, { byId }) => count + byId.size, 0),
   );
