@@ -101,8 +101,5 @@ defineScene('shop-detail-empty', async (page) => {
 defineScene('shops-first-sync-failed', async (page) => {
   await page.route(/\/sync(\?|$)/, (route) => route.fulfill({ status: 500 }));
   await openSignedIn(page, { path: '/shops' });
-  await page
-    .getByRole('button', { name: /again|Retry/ })
-    .filter({ visible: true })
-    .waitFor();
+  await page.getByRole('button', { name: 'Try again' }).filter({ visible: true }).waitFor();
 });

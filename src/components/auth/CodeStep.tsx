@@ -39,7 +39,7 @@ export function CodeStep({ flow, email }: { flow: SignInFlow; email: string }): 
     <Column gap="md">
       <Column gap="xs">
         <Heading variant="title">{t('auth.code.title')}</Heading>
-        <Text tone="neutral">{t('auth.code.message', { email })}</Text>
+        <Text tone="neutral">{isCodeVoid ? email : t('auth.code.message', { email })}</Text>
       </Column>
       {!isCodeVoid && (
         <OtpInput

@@ -41,6 +41,7 @@ export function ShopDetailScreen({
         <GradientHeader
           width="narrow"
           title={shop.name}
+          isTitleLong
           onBack={goBack}
           actions={
             <IconButton variant="header" icon="edit" label={t('shops.edit')} onPress={editShop} />
