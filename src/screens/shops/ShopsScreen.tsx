@@ -33,7 +33,7 @@ export function ShopsScreen(): ReactElement {
     <GradientHeader
       width="narrow"
       title={t('shops.title')}
-      subtitle={isLoading ? t('common.loading') : t('shops.count', { count: shops.length })}
+      subtitle={isLoading ? undefined : t('shops.count', { count: shops.length })}
       actions={
         <IconButton variant="headerFilled" icon="add" label={t('shops.add')} onPress={addShop} />
       }
