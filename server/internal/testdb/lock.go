@@ -1,6 +1,7 @@
 package testdb
 
 import (
+	"sync"
 	"testing"
 	"time"
 
@@ -14,7 +15,7 @@ const blockedBackendsSQL = " FROM pg_stat_activity WHERE datname = current_datab
 func BlockWrites(t testing.TB, db *gorm.DB, table string) (unblock func()) {
 	t.Helper()
 	tx := db.Begin()
-	unblock = func() { tx.Rollback() }
+	unblock = sync.OnceFunc(func() { tx.Rollback() })
 	t.Cleanup(unblock)
 	require.NoError(t, tx.Exec("LOCK TABLE "+table+" IN EXCLUSIVE MODE").Error)
 	return unblock
