@@ -2,6 +2,7 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
+import { LocaleProvider } from '@/context/LocaleContext';
 import { ServicesProvider } from '@/context/ServicesContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import '@/i18n/setup';
@@ -14,7 +15,9 @@ function Providers({ children }) {
   return (
     <ServicesProvider services={services}>
       <ThemeProvider>
-        <View testID="themed-content">{children}</View>
+        <LocaleProvider>
+          <View testID="themed-content">{children}</View>
+        </LocaleProvider>
       </ThemeProvider>
     </ServicesProvider>
   );
