@@ -36,10 +36,17 @@ export function useHistory(bike: Bike, filter: HistoryFilter): History {
     () => search(sortedLogs, deferredFilter),
     [search, sortedLogs, deferredFilter],
   );
-  const loggedJobs = useMemo(() => listLoggedJobs(jobs, logs), [jobs, logs]);
+  // A saved log shows before the totals that include it.
+  const summaryRecords = useDeferredValue(
+    useMemo(() => ({ ...records, repairs, meters }), [records, repairs, meters]),
+  );
+  const loggedJobs = useMemo(
+    () => listLoggedJobs(summaryRecords.jobs, summaryRecords.logs),
+    [summaryRecords],
+  );
   const costSummaries = useMemo(
-    () => summarizeCosts({ ...records, repairs, meters }, today),
-    [records, repairs, meters, today],
+    () => summarizeCosts(summaryRecords, today),
+    [summaryRecords, today],
   );
   return { hasLogs: logs.length > 0, matchingLogs, loggedJobs, costSummaries };
 }
