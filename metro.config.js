@@ -2,9 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module is evaluated on first use, so the start does not pay for screens that are not shown.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// A phone's bundle holds every screen, so each module is evaluated on first use. The web build
+// splits those screens into a chunk instead, and evaluates it before the first tap.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
 });
 
 module.exports = config;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,6 +35,8 @@ export function DueTab({ bike }: { bike: Bike }): ReactElement {
   const jobText = useJobText(bike);
   const today = useToday();
   const { activeJobs, counts } = bikeStatus;
+  // Under a long list the footer is off the screen, so it can render after the first frame.
+  const isFooterShown = useDeferredValue(true, activeJobs.length < INITIAL_ITEM_COUNT);
 
   const sections = DUE_STATUSES.filter((status) => counts[status] > 0).map((status) => ({
     key: status,
@@ -61,7 +63,7 @@ export function DueTab({ bike }: { bike: Bike }): ReactElement {
         sections={sections}
         initialItemCount={INITIAL_ITEM_COUNT}
         header={hasAppointments && !hasSidebar ? <UpcomingAppointments bike={bike} /> : undefined}
-        footer={footer}
+        footer={isFooterShown ? footer : undefined}
         renderRow={({ due }) => (
           <DueRow due={due} forecastDate={forecastDueDate(due, rates, today)} jobText={jobText} />
         )}

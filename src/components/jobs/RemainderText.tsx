@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
 import { findCountdownLimit, type JobDue } from '@/domain/due';
@@ -7,23 +6,24 @@ import type { JobText } from '@/i18n/jobText';
 
 /** "in 420 mi / 45 days", with the nearer limit first and in the color of the status. */
 export function RemainderText({ due, jobText }: { due: JobDue; jobText: JobText }): ReactElement {
-  const { t } = useTranslation();
+  const remainder = jobText.formatRemainder(due);
   if (findCountdownLimit(due) === null) {
     return (
       <Text variant="detailStrong" tone={due.status === 'ok' ? 'neutral' : due.status}>
-        {jobText.formatRemainder(due)}
+        {remainder}
       </Text>
     );
   }
-  const [nearer = '', ...otherAmounts] = jobText.listAmounts(due);
-  const others = otherAmounts.map((amount) => t('jobs.amountSeparator') + amount).join('');
+  // `Trans` would parse markup for every row of the Due list.
+  const [nearerAmount = ''] = jobText.listAmounts(due);
+  const amountIndex = remainder.indexOf(nearerAmount);
   return (
     <Text variant="detail" tone="neutral">
-      <Trans
-        i18nKey="jobs.remainingEmphasized"
-        values={{ nearer, others }}
-        components={{ nearer: <Text variant="detailStrong" tone={due.status} /> }}
-      />
+      {remainder.slice(0, amountIndex)}
+      <Text variant="detailStrong" tone={due.status}>
+        {nearerAmount}
+      </Text>
+      {remainder.slice(amountIndex + nearerAmount.length)}
     </Text>
   );
 }

@@ -11,7 +11,6 @@ export const jobs = {
   alternativeSeparator: ' or ',
   listSeparator: ', ',
   remaining: 'in {{amount}}',
-  remainingEmphasized: 'in <nearer>{{nearer}}</nearer>{{others}}',
   dueIn: 'Due in {{amount}}',
   overdueBy: '{{amount}} overdue',
   dueToday: 'Due today',
