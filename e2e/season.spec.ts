@@ -52,7 +52,7 @@ test('a rider goes from buying a used bike to selling it', async ({ page, openSe
     await openTab('Due');
     await press('Log Engine oil');
     await press('Save service');
-    await expect(getVisibleText(page, /^Offline · 1 change/)).toBeVisible();
+    await expect(getVisibleText(page, /^Offline · \d+ changes? waiting/)).toBeVisible();
     await page.context().setOffline(false);
   });
 

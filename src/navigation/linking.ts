@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -18,10 +18,20 @@ export function isAppLink(url: string): boolean {
   return url.split(':')[0] === getLinkPrefix().split(':')[0];
 }
 
+/** Puts a bike's own screen under its inner screens, so that Back and Save return to the bike. */
+const getStateWithBike: Linking['getStateFromPath'] = (path, options) => {
+  const state = getStateFromPath(path, options);
+  const [homeRoute, route] = state?.routes ?? [];
+  const { bikeId }: { bikeId?: string } = route?.params ?? {};
+  if (!homeRoute || !route || !bikeId || route.name === 'BikeDetail') return state;
+  return { index: 2, routes: [homeRoute, { name: 'BikeDetail', params: { bikeId } }, route] };
+};
+
 export function createSignedInLinking(): Linking {
   const stackPaths = Object.entries(STACK_ROUTES).map(([name, { path }]) => [name, path]);
   return {
     prefixes: [getLinkPrefix()],
+    getStateFromPath: getStateWithBike,
     config: {
       // A link to an inner screen gets the tabs under it, so that Back has a target.
       initialRouteName: 'Home',

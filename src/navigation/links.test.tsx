@@ -1,4 +1,5 @@
 import { createAccount, getSignInCode } from '@test/accounts';
+import { buildBike } from '@test/builders';
 import { pressAlertButton, renderApp, renderSignedOutApp } from '@test/renderApp';
 import { pressButton, typeInField } from '@test/screenActions';
 import { act, screen } from '@testing-library/react-native';
@@ -27,7 +28,7 @@ test('opens a link that arrived before the sign-in', async () => {
   await receiveLink('tappet://shops');
   await signIn(email);
 
-  expect(await screen.findByRole('heading', { name: 'Shops' })).toBeOnTheScreen();
+  expect(await screen.findByText('Add your first shop')).toBeOnTheScreen();
 });
 
 test("keeps the launch link when Google's redirect arrives", async () => {
@@ -37,7 +38,7 @@ test("keeps the launch link when Google's redirect arrives", async () => {
   await receiveLink('app.tappet.mobile:/oauthredirect?code=4');
   await signIn(email);
 
-  expect(await screen.findByRole('heading', { name: 'Shops' })).toBeOnTheScreen();
+  expect(await screen.findByText('Add your first shop')).toBeOnTheScreen();
 });
 
 test('does not open the launch link again in the next session', async () => {
@@ -47,7 +48,7 @@ test('does not open the launch link again in the next session', async () => {
 
   await signIn(account.email);
 
-  expect(await screen.findByRole('heading', { name: 'Garage' })).toBeOnTheScreen();
+  expect(await screen.findByText('Add your first bike')).toBeOnTheScreen();
 });
 
 test('goes back from a shared history to the sign-in screen', async () => {
@@ -56,4 +57,14 @@ test('goes back from a shared history to the sign-in screen', async () => {
   await pressButton('Back');
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test("goes back from a link to a bike's inner screen to that bike", async () => {
+  const bike = buildBike();
+  await renderApp({ changes: { bikes: [bike] }, path: `/garage/${bike.id}/share` });
+  await screen.findByText('Create link');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Due' })).toBeOnTheScreen();
 });

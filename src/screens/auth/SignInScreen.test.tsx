@@ -24,7 +24,7 @@ test('signs in with an emailed code', async () => {
 
   await enterCode(await getSignInCode(email));
 
-  expect(await screen.findByRole('heading', { name: 'Garage' })).toBeOnTheScreen();
+  expect(await screen.findByText('Add your first bike')).toBeOnTheScreen();
 });
 
 test('acceptance 11: five wrong codes require a new code', async () => {
@@ -70,7 +70,7 @@ test('signs in with a Google ID token', async () => {
 
   fireEvent.press(await screen.findByText('Continue with Google'));
 
-  expect(await screen.findByRole('heading', { name: 'Garage' })).toBeOnTheScreen();
+  expect(await screen.findByText('Add your first bike')).toBeOnTheScreen();
 });
 
 test('explains a failed Google sign-in', async () => {
