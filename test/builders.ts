@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type {
   AppointmentRequest,
@@ -9,7 +9,6 @@ import type {
   ReminderPrefs,
   RepairItem,
   ServiceLog,
-  ShareLink,
   Shop,
   StorageSession,
 } from '../src/types/records';
@@ -186,18 +185,6 @@ export function buildReminderPrefs(overrides: Partial<ReminderPrefs> = {}): Remi
     batteryCheckDays: 30,
     unitDefault: 'mi',
     currencyDefault: 'USD',
-    ...overrides,
-  };
-}
-
-export function buildShareLink(overrides: Partial<ShareLink> = {}): ShareLink {
-  return {
-    ...buildIdentity(),
-    bikeId: randomUUID(),
-    token: randomBytes(24).toString('base64url'),
-    hideCosts: true,
-    active: true,
-    revokedAt: null,
     ...overrides,
   };
 }
