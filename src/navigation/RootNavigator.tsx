@@ -2,13 +2,12 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import { FailureView } from '@/components/FailureView';
 import { LoadingView } from '@/components/LoadingView';
 import { AccountProvider } from '@/context/AccountContext';
 import { useSession } from '@/hooks/auth/useSession';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { createDeferredScreen } from './createDeferredScreen';
@@ -43,6 +42,12 @@ const stackScreens = (Object.keys(STACK_ROUTES) as StackRouteName[]).map((name) 
   />
 ));
 
+/** Sign-in needs the form libraries, which a signed-in start should not wait to evaluate. */
+function getSignInScreen(): ComponentType {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- getComponent is synchronous.
+  return require('@/screens/auth/SignInScreen').SignInScreen;
+}
+
 export function RootNavigator(): ReactElement {
   const { status, user } = useSession();
   const link = useRequestedLink(user?.id);
@@ -52,7 +57,7 @@ export function RootNavigator(): ReactElement {
     return (
       <ThemedNavigationContainer createLinking={createSignedOutLinking} initialLink={link}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignIn" getComponent={getSignInScreen} />
           <Stack.Screen name="PublicHistory" component={PublicHistoryScreen} />
         </Stack.Navigator>
       </ThemedNavigationContainer>

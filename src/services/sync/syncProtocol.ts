@@ -100,7 +100,9 @@ export function createSyncProtocol(
 
   return async function runSync() {
     rejectedVersions.clear();
-    await store.refresh();
+    // The first pull must be on its way while the first screen renders, so it awaits no storage.
+    // Storing its page reads what another tab has committed.
+    if (store.createPageRequest().since !== null) await store.refresh();
     for (let round = 0; round < MAXIMUM_ROUND_COUNT; round++) {
       const pushFailure = await pushQueue();
       if (pushFailure && CONNECTION_FAILURES.includes(pushFailure.code)) return pushFailure;
