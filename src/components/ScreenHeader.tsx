@@ -37,7 +37,14 @@ export function ScreenHeader({
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
   return (
-    <Row gap="xs" style={[contentStyles[width], styles.header, { paddingTop: top + spacing.sm }]}>
+    <Row
+      gap="xs"
+      style={[
+        contentStyles[width],
+        styles.header,
+        { paddingTop: Math.max(top, spacing.sm) + spacing.sm },
+      ]}
+    >
       <FocusedStatusBar style={isDark ? 'light' : 'dark'} />
       <IconButton
         icon={exitIcon === 'back' ? 'arrow-back' : 'close'}
