@@ -71,7 +71,7 @@ test('a rider goes from buying a used bike to selling it', async ({ page, openSe
   await test.step('store it for winter', async () => {
     await openTab('Storage');
     await press('Start storage');
-    await press('Back');
+    await press(/^Done$/);
     await expect(getVisibleText(page, /^In storage since/)).toBeVisible();
   });
 

@@ -20,6 +20,7 @@ export function TextField({
   onChangeText,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...props
 }: TextFieldProps): ReactElement {
   const { value, setValue, error } = useFormField<string>(name);
@@ -41,9 +42,10 @@ export function TextField({
   function handleFocus(event: FocusEvent): void {
     focusedInputRef.current = inputRef.current;
     // iOS applies selectTextOnFocus only in a call of focus(), so autoFocus selects nothing.
-    if (Platform.OS === 'ios' && props.selectTextOnFocus) {
-      inputRef.current?.setSelection(0, value.length);
-    }
+    if (selectTextOnFocus && Platform.OS === 'ios') inputRef.current?.setSelection(0, value.length);
+    // The web applies it after a timer, and so can select and lose the first typed digit.
+    if (selectTextOnFocus && Platform.OS === 'web')
+      (event.target as unknown as HTMLInputElement).select();
     onFocus?.(event);
   }
 
@@ -58,6 +60,7 @@ export function TextField({
         {...props}
         ref={inputRef}
         value={value}
+        selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
         isInvalid={error !== undefined}
         accessibilityHint={error ?? hint}
         onFocus={handleFocus}
