@@ -5,6 +5,9 @@ import type { Schema } from 'yup';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useLiveInitialValues } from './useLiveInitialValues';
 
+/** A save to the device ends sooner, so the button shows a spinner only for a slow one. */
+const SPINNER_DELAY_MS = 200;
+
 export interface FormOptions<Values, Output> {
   /** Field contents. Numbers and amounts are the typed text. Unedited fields follow a change. */
   initialValues: Values;
@@ -27,23 +30,30 @@ export function useForm<Values extends FormikValues, Output>({
   isGuarded = true,
 }: FormOptions<Values, Output>): Form<Values> {
   const isSubmittingRef = useRef(false);
-  const formik = useFormik({
-    initialValues,
-    validationSchema: schema,
-    async onSubmit(values) {
-      // A double tap submits twice before the button is disabled.
-      if (isSubmittingRef.current) return;
-      isSubmittingRef.current = true;
-      setIsExitAllowed(true);
-      try {
-        await onSubmit(schema.cast(values), values);
-      } finally {
-        isSubmittingRef.current = false;
-        setIsExitAllowed(false);
-      }
-    },
-  });
-  useLiveInitialValues(formik, initialValues);
+  const formik = useFormik({ initialValues, validationSchema: schema, onSubmit: submitValues });
+  useLiveInitialValues(formik, initialValues, isSubmittingRef);
   const setIsExitAllowed = useDiscardGuard(isGuarded && formik.dirty);
-  return { ...formik, allowExit: () => setIsExitAllowed(true) };
+
+  async function submitValues(values: Values): Promise<void> {
+    // A double tap submits twice before the button is disabled.
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    setIsExitAllowed(true);
+    const spinnerTimer = setTimeout(() => formik.setSubmitting(true), SPINNER_DELAY_MS);
+    try {
+      await onSubmit(schema.cast(values), values);
+    } finally {
+      clearTimeout(spinnerTimer);
+      formik.setSubmitting(false);
+      isSubmittingRef.current = false;
+      setIsExitAllowed(false);
+    }
+  }
+
+  // Formik's own submit renders the whole form twice, which only a form with errors needs.
+  function submitForm(): Promise<void> {
+    return schema.isValidSync(formik.values) ? submitValues(formik.values) : formik.submitForm();
+  }
+
+  return { ...formik, submitForm, allowExit: () => setIsExitAllowed(true) };
 }

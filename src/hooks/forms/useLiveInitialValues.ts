@@ -1,5 +1,5 @@
 import type { FormikProps, FormikValues } from 'formik';
-import { useEffect } from 'react';
+import { type RefObject, useEffect } from 'react';
 import isEqual from 'react-fast-compare';
 
 /**
@@ -9,10 +9,11 @@ import isEqual from 'react-fast-compare';
 export function useLiveInitialValues<Values extends FormikValues>(
   formik: FormikProps<Values>,
   initialValues: Values,
+  isSubmittingRef: RefObject<boolean>,
 ): void {
   useEffect(() => {
-    const { initialValues: previousValues, values, isSubmitting, submitCount } = formik;
-    if (isSubmitting || isEqual(previousValues, initialValues)) return;
+    const { initialValues: previousValues, values, submitCount } = formik;
+    if (isSubmittingRef.current || isEqual(previousValues, initialValues)) return;
     const edits = Object.entries(values).filter(
       ([name, value]) => !isEqual(value, previousValues[name]),
     );
