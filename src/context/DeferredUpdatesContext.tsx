@@ -15,12 +15,18 @@ export const MAXIMUM_DEFERRAL_MS = 1_000;
 type Listener = () => void;
 type NotifyListener = (listener: Listener) => void;
 
-const NotifyContext = createContext<NotifyListener>((listener) => listener());
+interface Deferrer {
+  notifyListener: NotifyListener;
+  /** Defers notifications until the returned function is called. */
+  startDeferring(): () => void;
+}
 
-function createDeferrer(notifyThroughParent: NotifyListener) {
+const DeferrerContext = createContext(createDeferrer((listener) => listener()));
+
+function createDeferrer(notifyThroughParent: NotifyListener): Deferrer {
   const pendingListeners = new Set<Listener>();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let isDeferring = false;
+  let deferralCount = 0;
 
   function flushListeners(): void {
     clearTimeout(timer);
@@ -30,16 +36,15 @@ function createDeferrer(notifyThroughParent: NotifyListener) {
 
   return {
     notifyListener(listener: Listener): void {
-      if (!isDeferring) return notifyThroughParent(listener);
+      if (deferralCount === 0) return notifyThroughParent(listener);
       if (pendingListeners.size === 0) timer = setTimeout(flushListeners, MAXIMUM_DEFERRAL_MS);
       pendingListeners.add(listener);
     },
-    /** Defers notifications until the returned function is called. */
     startDeferring(): () => void {
-      isDeferring = true;
+      deferralCount += 1;
       return () => {
-        isDeferring = false;
-        flushListeners();
+        deferralCount -= 1;
+        if (deferralCount === 0) flushListeners();
       };
     },
   };
@@ -55,10 +60,15 @@ interface DeferredUpdatesProps {
  * one. The children render the latest state before they are painted again.
  */
 export function DeferredUpdates({ isHidden, children }: DeferredUpdatesProps): ReactNode {
-  const notifyThroughParent = useContext(NotifyContext);
-  const [{ notifyListener, startDeferring }] = useState(() => createDeferrer(notifyThroughParent));
-  useLayoutEffect(() => (isHidden ? startDeferring() : undefined), [isHidden, startDeferring]);
-  return <NotifyContext value={notifyListener}>{children}</NotifyContext>;
+  const parentDeferrer = useContext(DeferrerContext);
+  const [deferrer] = useState(() => createDeferrer(parentDeferrer.notifyListener));
+  useLayoutEffect(() => (isHidden ? deferrer.startDeferring() : undefined), [isHidden, deferrer]);
+  return <DeferrerContext value={deferrer}>{children}</DeferrerContext>;
+}
+
+/** Defers the store updates of the calling screen or tab while it is visible. */
+export function useStartDeferring(): Deferrer['startDeferring'] {
+  return useContext(DeferrerContext).startDeferring;
 }
 
 /** Zustand's `useStore`, subject to `DeferredUpdates`. A render always reads the latest state. */
@@ -66,7 +76,7 @@ export function useDeferrableStore<State, Value>(
   store: StoreApi<State>,
   selectValue: (state: State) => Value,
 ): Value {
-  const notifyListener = useContext(NotifyContext);
+  const { notifyListener } = useContext(DeferrerContext);
   const subscribe = useCallback(
     (listener: Listener) => store.subscribe(() => notifyListener(listener)),
     [store, notifyListener],

@@ -2,6 +2,8 @@ import { type FormikProps, type FormikValues, useFormik } from 'formik';
 import { useRef } from 'react';
 import type { Schema } from 'yup';
 
+import { useStartDeferring } from '@/context/DeferredUpdatesContext';
+
 import { useDiscardGuard } from './useDiscardGuard';
 import { useLiveInitialValues } from './useLiveInitialValues';
 
@@ -30,6 +32,7 @@ export function useForm<Values extends FormikValues, Output>({
   isGuarded = true,
 }: FormOptions<Values, Output>): Form<Values> {
   const isSubmittingRef = useRef(false);
+  const startDeferring = useStartDeferring();
   const formik = useFormik({ initialValues, validationSchema: schema, onSubmit: submitValues });
   useLiveInitialValues(formik, initialValues, isSubmittingRef);
   const setIsExitAllowed = useDiscardGuard(isGuarded && formik.dirty);
@@ -40,6 +43,8 @@ export function useForm<Values extends FormikValues, Output>({
     isSubmittingRef.current = true;
     setIsExitAllowed(true);
     const spinnerTimer = setTimeout(() => formik.setSubmitting(true), SPINNER_DELAY_MS);
+    // A form closes after its save, so rendering it for that change would be wasted.
+    const stopDeferring = startDeferring();
     try {
       await onSubmit(schema.cast(values), values);
     } finally {
@@ -47,6 +52,7 @@ export function useForm<Values extends FormikValues, Output>({
       formik.setSubmitting(false);
       isSubmittingRef.current = false;
       setIsExitAllowed(false);
+      stopDeferring();
     }
   }
 
