@@ -5,5 +5,8 @@ const REGISTRATION_DELAY_MS = 3_000;
 export function registerServiceWorker(): void {
   const isViewerPage = window.location.pathname.startsWith('/history/');
   if (isViewerPage || !('serviceWorker' in navigator)) return;
-  setTimeout(() => void navigator.serviceWorker.register('/sw.js'), REGISTRATION_DELAY_MS);
+  setTimeout(() => {
+    // Registration fails without a connection, and the next visit repeats it.
+    navigator.serviceWorker.register('/sw.js').catch(() => undefined);
+  }, REGISTRATION_DELAY_MS);
 }
