@@ -1,8 +1,13 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createStore } from 'zustand';
 
-import { DeferredUpdates, MAXIMUM_DEFERRAL_MS, useDeferrableStore } from './DeferredUpdatesContext';
+import {
+  DeferredUpdates,
+  MAXIMUM_DEFERRAL_MS,
+  useDeferrableStore,
+  useStartDeferring,
+} from './DeferredUpdatesContext';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -51,4 +56,19 @@ test('content that stays hidden renders a change after the maximum deferral', ()
   act(() => jest.advanceTimersByTime(MAXIMUM_DEFERRAL_MS));
 
   expect(screen.getByTestId('count')).toHaveTextContent('1');
+});
+
+test('visible content defers a change until its last deferral ends', () => {
+  const store = createStore(() => ({ count: 0 }));
+  const { result } = renderHook(
+    () => ({ count: useDeferrableStore(store, ({ count }) => count), start: useStartDeferring() }),
+    { wrapper: ({ children }) => <DeferredUpdates isHidden={false}>{children}</DeferredUpdates> },
+  );
+  const [stopFirst, stopSecond] = [result.current.start(), result.current.start()];
+  act(() => store.setState({ count: 1 }));
+
+  act(stopFirst);
+  expect(result.current.count).toBe(0);
+  act(stopSecond);
+  expect(result.current.count).toBe(1);
 });
