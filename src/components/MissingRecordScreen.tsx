@@ -8,8 +8,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
-import { Skeleton } from './Skeleton';
-import { FirstSyncFailure } from './sync/FirstSyncFailure';
+import { FirstSyncPlaceholder } from './sync/FirstSyncPlaceholder';
 
 /** A screen that deletes its own record closes within this time, and must not show the message. */
 const MESSAGE_DELAY_MS = 400;
@@ -18,7 +17,7 @@ const MESSAGE_DELAY_MS = 400;
 export function MissingRecordScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasCompletedFirstSync, hasFailed, isOffline } = useSyncStatus();
+  const { hasCompletedFirstSync } = useSyncStatus();
   const header = <ScreenHeader title={t('common.appName')} />;
   const [isMessageDue, setIsMessageDue] = useState(false);
 
@@ -30,7 +29,7 @@ export function MissingRecordScreen(): ReactElement {
   if (!hasCompletedFirstSync) {
     return (
       <Screen header={header}>
-        {hasFailed || isOffline ? <FirstSyncFailure /> : <Skeleton />}
+        <FirstSyncPlaceholder />
       </Screen>
     );
   }

@@ -8,8 +8,7 @@ import { SoonDistanceRow } from '@/components/reminders/SoonDistanceRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
-import { Skeleton } from '@/components/Skeleton';
-import { FirstSyncFailure } from '@/components/sync/FirstSyncFailure';
+import { FirstSyncPlaceholder } from '@/components/sync/FirstSyncPlaceholder';
 import { tracksDistance, tracksHours } from '@/domain/bikes';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useSyncStatus } from '@/hooks/data/useSyncStatus';
@@ -71,11 +70,10 @@ function ReminderSections(): ReactElement {
 
 export function ReminderSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { hasCompletedFirstSync, hasFailed, isOffline } = useSyncStatus();
-  const placeholder = hasFailed || isOffline ? <FirstSyncFailure /> : <Skeleton />;
+  const { hasCompletedFirstSync } = useSyncStatus();
   return (
     <Screen header={<ScreenHeader title={t('reminders.title')} />}>
-      {hasCompletedFirstSync ? <ReminderSections /> : placeholder}
+      {hasCompletedFirstSync ? <ReminderSections /> : <FirstSyncPlaceholder />}
     </Screen>
   );
 }

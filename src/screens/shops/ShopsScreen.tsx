@@ -10,8 +10,7 @@ import { GradientHeader } from '@/components/GradientHeader';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ShopRow } from '@/components/shops/ShopRow';
-import { Skeleton } from '@/components/Skeleton';
-import { FirstSyncFailure } from '@/components/sync/FirstSyncFailure';
+import { FirstSyncPlaceholder } from '@/components/sync/FirstSyncPlaceholder';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { listUpcomingAppointments } from '@/domain/appointments';
 import { useToday } from '@/hooks/common/useToday';
@@ -21,7 +20,7 @@ import { useSyncStatus } from '@/hooks/data/useSyncStatus';
 export function ShopsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasCompletedFirstSync, hasFailed, isOffline } = useSyncStatus();
+  const { hasCompletedFirstSync } = useSyncStatus();
   const shops = [...useRecords('shops')].sort((first, second) =>
     first.name.localeCompare(second.name),
   );
@@ -45,7 +44,7 @@ export function ShopsScreen(): ReactElement {
   if (isLoading) {
     return (
       <Screen header={header}>
-        {hasFailed || isOffline ? <FirstSyncFailure /> : <Skeleton />}
+        <FirstSyncPlaceholder />
       </Screen>
     );
   }
